@@ -1,0 +1,12 @@
+/** Each cue has its own tone and its own haptic pattern. */
+export const CUE = {
+  posture: 'posture',
+  standUp: 'standUp',
+  calibration: 'calibration',
+};
+
+/** Values of `error.code` passed to the PoseSource error callback. */
+export const POSE_ERROR = {
+  cameraInterrupted: 'camera_interrupted',
+  detectorFailed: 'detector_failed',
+};
