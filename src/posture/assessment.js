@@ -25,7 +25,7 @@ export const EMPTY_ASSESSMENT = {
   torso: GOOD_AREA,
 };
 
-export const exceedsThreshold = (deviationDeg, thresholdDeg) =>
+const exceedsThreshold = (deviationDeg, thresholdDeg) =>
   deviationDeg > thresholdDeg + THRESHOLD_TOLERANCE_DEG;
 
 export const hasBadArea = (assessment) =>
@@ -79,3 +79,9 @@ export const assessReading = (
   next.badSinceMs = hasBadArea(next) ? (assessment.badSinceMs ?? atMs) : null;
   return next;
 };
+
+/** Returns what a gauge shows. The status is null before the first reading. */
+export const getGaugeValue = (assessment, area) => ({
+  status: assessment.assessedAtMs === null ? null : assessment[area].status,
+  deviationDeg: Math.round(assessment[area].deviationDeg),
+});

@@ -76,3 +76,12 @@ export const restoreMonitor = (checkpoint, nowMs) => {
   pauseMonitor(monitor, SESSION_STATE.pausedSystem);
   return monitor;
 };
+
+/** Returns an ended session's length, pauses included. */
+export const getTotalSec = ({startedAt, endedAt}) =>
+  (Date.parse(endedAt) - Date.parse(startedAt)) / SECOND_MS;
+
+export const sortNewestFirst = (sessions) =>
+  [...sessions].sort(
+    (a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt),
+  );
