@@ -39,8 +39,7 @@ import {createContext, useContext} from 'react';
  *   startTicker(onTick, intervalMs)  Returns a function that stops the ticker.
  *   uses24HourFormat()               The system's 12/24-hour setting.
  *
- * storage    AsyncStorage's getItem, setItem, removeItem, getAllKeys and
- *            multiRemove.
+ * storage    AsyncStorage's getItem, setItem, getAllKeys and multiRemove.
  *
  * A PoseReading is {timestamp, landmarks, side, invalidReason}:
  *   timestamp      Milliseconds on clock.getMonotonicMs().
