@@ -1,6 +1,10 @@
 import {SECOND_MS} from '../../src/posture/constants';
 import {createMonitor, updateMonitor} from '../../src/posture/monitor';
-import {getSessionTotals} from '../../src/posture/session';
+import {
+  createCheckpoint,
+  getSessionTotals,
+  restoreMonitor,
+} from '../../src/posture/session';
 import {DEFAULT_SETTINGS} from '../../src/posture/settings';
 import {SIMULATED_CALIBRATION, createReading} from './readings';
 
@@ -38,8 +42,13 @@ export const createSessionSimulator = ({settings, rateHz = 4} = {}) => {
     sendInput({type: 'tick'});
   };
 
+  const restartProcess = () => {
+    monitor = restoreMonitor(createCheckpoint({}, monitor, nowMs), nowMs);
+  };
+
   return {
     sendInput,
+    restartProcess,
     feedPose,
     advanceClock,
     getMonitor: () => monitor,
