@@ -2,11 +2,11 @@ import moment from 'moment';
 import {runSessionScript} from '../simulation/sessionScript';
 
 const MINUTE_SEC = 60;
-const LAPSE_POSES = ['crane', 'slouch', 'crane', 'slump', 'slouch'];
+const LAPSE_POSES = ['crane', 'slouch', 'crane', 'crane', 'slump'];
 // Relative lengths of successive sit-then-lapse cycles and of their lapses.
 const CYCLE_WEIGHTS = [1.3, 0.6, 1.1, 0.7, 1.5, 0.8];
 const LAPSE_WEIGHTS = [0.5, 1.4, 1, 1.6, 0.7];
-const CYCLE_SEC = 8 * MINUTE_SEC;
+const CYCLE_SEC = 11 * MINUTE_SEC;
 
 /** Returns steps for `minutes` of sitting, about `lapseShare` of it slouched. */
 const createSittingSteps = (minutes, lapseShare) => {
@@ -84,7 +84,7 @@ export const SAMPLE_SESSIONS = {
     runOnPastDay(nowMs, {daysAgo: 1, hour: 9, minute: 2}, [
       ...createSittingSteps(62, 0.09),
       createAwayStep(6),
-      ...createSittingSteps(40, 0.02),
+      ...createSittingSteps(40, 0),
       ...createSittingSteps(94, 0.12),
       createAwayStep(48),
       ...createSittingSteps(78, 0.15),

@@ -81,6 +81,7 @@ body {
 /* Mirrored, like a phone's front camera preview. */
 .camera-preview > * {
   position: absolute;
+  inset: 0;
   width: 100%;
   height: 100%;
   object-fit: contain;

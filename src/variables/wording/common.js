@@ -19,8 +19,7 @@ const commonWording = {
   gauge: {
     status: {good: 'Good', grace: 'Drifting', bad: 'Adjust'},
     noReading: 'No reading',
-    getCaption: (areaName, thresholdDeg) =>
-      `${areaName}, limit ${thresholdDeg}°`,
+    getLimit: (thresholdDeg) => `Limit ${thresholdDeg}°`,
     getLabel: (areaName) => `${areaName} gauge`,
     getSpokenValue: (statusWord, deviationDeg, thresholdDeg) =>
       `${statusWord}, ${deviationDeg} degrees forward, limit ${thresholdDeg}`,

@@ -1,0 +1,32 @@
+import {StyleSheet, Text, View} from 'react-native';
+import sharedStyles from '../../../assets/styles';
+import {colors, radii, spacing} from '../../../assets/styles/variables';
+import Icon from '../Icon';
+
+/** An inline message. Children are its ActionButtons. */
+const Notice = ({iconName = 'alert-circle', message, children}) => (
+  <View style={styles.notice}>
+    <View style={sharedStyles.row}>
+      <Icon name={iconName} color={colors.brandDark} />
+      <Text
+        role="alert"
+        aria-live="polite"
+        style={[sharedStyles.body, sharedStyles.fill]}
+      >
+        {message}
+      </Text>
+    </View>
+    {children && <View style={sharedStyles.buttonRow}>{children}</View>}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  notice: {
+    padding: spacing.sm,
+    gap: spacing.sm,
+    borderRadius: radii.card,
+    backgroundColor: colors.divider,
+  },
+});
+
+export default Notice;

@@ -1,0 +1,44 @@
+import Slider from '@react-native-community/slider';
+import {StyleSheet, View} from 'react-native';
+import {MIN_TOUCH_SIZE, colors} from '../../../assets/styles/variables';
+import useSetting from '../../../hook/useSetting';
+import {SETTING_RANGES} from '../../../posture/settings';
+import settingsWording from '../../../variables/wording/settings';
+import SettingLabel from './SettingLabel';
+
+/** `formatValue(value, max)` returns the text shown beside the label. */
+const SliderSetting = ({name, step = 1, formatValue}) => {
+  const [value, setValue] = useSetting(name);
+  const {min, max} = SETTING_RANGES[name];
+  const valueText = formatValue(value, max);
+
+  return (
+    <View>
+      <SettingLabel name={name} valueText={valueText} />
+      <Slider
+        accessibilityLabel={settingsWording.label[name]}
+        accessibilityValue={{min, max, now: value, text: valueText}}
+        aria-valuemin={min}
+        aria-valuemax={max}
+        aria-valuenow={value}
+        aria-valuetext={valueText}
+        minimumValue={min}
+        maximumValue={max}
+        step={step}
+        value={value}
+        tapToSeek
+        minimumTrackTintColor={colors.brand}
+        maximumTrackTintColor={colors.brandPale}
+        thumbTintColor={colors.brand}
+        style={styles.slider}
+        onValueChange={(nextValue) => setValue(Math.round(nextValue))}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  slider: {height: MIN_TOUCH_SIZE},
+});
+
+export default SliderSetting;
