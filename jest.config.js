@@ -1,3 +1,6 @@
+// A zone with daylight saving time makes date tests meaningful and repeatable.
+process.env.TZ = 'Europe/London';
+
 // These packages publish JSX or ES modules, so Babel must transform them.
 const UNTRANSPILED_PACKAGES = [
   '@react-native[^/]*',
@@ -20,6 +23,7 @@ module.exports = {
     {
       displayName: 'app',
       preset: 'react-native',
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
       testMatch: matchDirectories([
         'acceptance',
         'screen',
@@ -44,6 +48,8 @@ module.exports = {
     {
       displayName: 'browser',
       testMatch: matchDirectories(['browser']),
+      globalSetup: '<rootDir>/test/browser/support/startServer.mjs',
+      globalTeardown: '<rootDir>/test/browser/support/stopServer.mjs',
     },
   ],
 };

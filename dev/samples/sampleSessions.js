@@ -9,7 +9,7 @@ const LAPSE_WEIGHTS = [0.5, 1.4, 1, 1.6, 0.7];
 const CYCLE_SEC = 11 * MINUTE_SEC;
 
 /** Returns steps for `minutes` of sitting, about `lapseShare` of it slouched. */
-const createSittingSteps = (minutes, lapseShare) => {
+export const createSittingSteps = (minutes, lapseShare) => {
   const steps = [];
   let remainingSec = minutes * MINUTE_SEC;
   for (let index = minutes; remainingSec > 0; index++) {

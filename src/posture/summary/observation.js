@@ -79,13 +79,13 @@ const observeSteadiestWindow = ({session, minutes}) => {
   let best = null;
   for (let index = 0; index + windowMinutes <= wholeMinuteCount; index++) {
     const time = sumTrackedTime(minutes.slice(index, index + windowMinutes));
-    const percent = computeGoodPercent(time);
+    const goodShare = time.goodSec / time.trackedSec;
     const isTracked = time.trackedSec >= minTrackedShare * windowMinutes * 60;
-    if (isTracked && (!best || percent > best.percent)) {
-      best = {percent, startMs: minutes[index].startMs};
+    if (isTracked && (!best || goodShare > best.goodShare)) {
+      best = {time, goodShare, startMs: minutes[index].startMs};
     }
   }
-  if (!best || best.percent - session.score < minPoints) {
+  if (!best || computeGoodPercent(best.time) - session.score < minPoints) {
     return null;
   }
   const endMs = best.startMs + windowMinutes * MINUTE_MS;

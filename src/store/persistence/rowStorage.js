@@ -28,7 +28,7 @@ export const createRowStorage = (storage, onReadStatus) => {
         const text = await storage.getItem(key);
         return text === null ? null : decodeRow(key, text);
       }),
-    writeRow: (key, data) => storage.setItem(key, encodeRow(data)),
+    writeRow: async (key, data) => storage.setItem(key, encodeRow(data)),
     removeRows: (keys) => storage.multiRemove(keys),
   };
 };

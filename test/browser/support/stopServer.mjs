@@ -1,0 +1,3 @@
+const stopServer = () => globalThis.devServer.close();
+
+export default stopServer;
