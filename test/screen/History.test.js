@@ -26,14 +26,14 @@ const openHistory = async (options) => {
 
 const listCardLabels = () =>
   screen
-    .getAllByRole('button', {name: /January/})
+    .getAllByRole('button', {name: /Jan, /})
     .map(({props}) => props.accessibilityLabel);
 
 test('lists sessions newest first with date, duration and score', async () => {
   await openHistory();
   expect(listCardLabels()).toEqual([
-    'Monday 11 January, 9:02, 25 minutes, 90%',
-    'Saturday 9 January, 9:02, 25 minutes, 0%',
+    'Mon 11 Jan, 25 min, From 9:02, 90%',
+    'Sat 9 Jan, 25 min, From 9:02, 0%',
   ]);
 });
 
@@ -46,7 +46,7 @@ test('a day at 0% is a stub and a day with no score is a gap', async () => {
 
 test("Done on a session's summary leads to Home", async () => {
   await openHistory();
-  await pressButton(/9 January/);
+  await pressButton(/9 Jan/);
   expectText('Saturday 9 January, 9:02-9:27');
   await pressButton('Done');
   expectText('Start Session');
@@ -56,15 +56,13 @@ test('the screen reader action deletes a session after confirmation', async () =
   await openHistory();
   await performAction(() =>
     fireEvent(
-      screen.getByRole('button', {name: /11 January/}),
+      screen.getByRole('button', {name: /11 Jan/}),
       'accessibilityAction',
       {nativeEvent: {actionName: 'delete'}},
     ),
   );
   await pressButton('Delete');
-  expect(listCardLabels()).toEqual([
-    'Saturday 9 January, 9:02, 25 minutes, 0%',
-  ]);
+  expect(listCardLabels()).toEqual(['Sat 9 Jan, 25 min, From 9:02, 0%']);
 });
 
 test('reaching the end of the list loads older sessions', async () => {

@@ -8,7 +8,7 @@ import {
 } from '../support/appDriver';
 import {createScriptedEntry} from '../support/sessionFixtures';
 
-const SESSION_CARD = /January/;
+const SESSION_CARD = /Jan, /;
 
 const openSummary = async (steps, {is24Hour, ...scriptOptions} = {}) => {
   const phone = await launchApp({

@@ -8,8 +8,8 @@ import {
 } from '../../assets/styles/variables';
 import useDateContext from '../../hook/useDateContext';
 import {roundDurations} from '../../posture/summary/durations';
-import {formatDate, formatTime, getDateLabels} from '../../utils/date';
-import {formatDuration, formatSpokenDuration} from '../../utils/duration';
+import {formatTime, getDateLabels} from '../../utils/date';
+import {formatDuration} from '../../utils/duration';
 import {formatPercent} from '../../utils/text';
 import commonWording from '../../variables/wording/common';
 import Touchable from '../Common/Touchable';
@@ -26,18 +26,15 @@ const DateText = ({style = sharedStyles.caption, children}) => (
 const SessionCard = ({session, isOnBrand, ...touchableProps}) => {
   const {nowMs, is24Hour} = useDateContext();
   const {weekday, day, month, year} = getDateLabels(session.startedAt, nowMs);
-  const {totalSec} = roundDurations(session);
-  const startTime = formatTime(session.startedAt, is24Hour);
+  const durationText = formatDuration(roundDurations(session).totalSec);
+  const startText = commonWording.getStartTime(
+    formatTime(session.startedAt, is24Hour),
+  );
   const hasScore = session.score !== null;
   const scoreText = hasScore
     ? formatPercent(session.score)
     : commonWording.tooShortToScore;
-  const label = [
-    formatDate(session.startedAt, nowMs),
-    startTime,
-    formatSpokenDuration(totalSec),
-    scoreText,
-  ].join(', ');
+  const label = `${year ?? weekday} ${day} ${month}, ${durationText}, ${startText}, ${scoreText}`;
 
   return (
     <Touchable aria-label={label} style={styles.card} {...touchableProps}>
@@ -60,10 +57,8 @@ const SessionCard = ({session, isOnBrand, ...touchableProps}) => {
         ]}
       >
         <View style={sharedStyles.shrink}>
-          <Text style={sharedStyles.subtitle}>{formatDuration(totalSec)}</Text>
-          <Text style={sharedStyles.caption}>
-            {commonWording.getStartTime(startTime)}
-          </Text>
+          <Text style={sharedStyles.subtitle}>{durationText}</Text>
+          <Text style={sharedStyles.caption}>{startText}</Text>
         </View>
         <Text
           style={

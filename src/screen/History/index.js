@@ -57,6 +57,7 @@ const History = ({navigation}) => {
         renderItem={({item}) => (
           <SessionRow
             session={item}
+            isConfirmingDelete={item.id === sessionToDelete?.id}
             onOpen={handleOpen}
             onDelete={setSessionToDelete}
           />

@@ -1,4 +1,4 @@
-import {memo, useRef} from 'react';
+import {memo, useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Swipeable} from 'react-native-gesture-handler';
 import sharedStyles from '../../../assets/styles';
@@ -15,22 +15,19 @@ const renderDeleteIndicator = () => (
   </View>
 );
 
-/** A swipe to the left, or the screen reader action, calls onDelete(session). */
-const SessionRow = ({session, onOpen, onDelete}) => {
+/**
+ * A swipe to the left, or the screen reader action, calls onDelete(session).
+ * The row stays swiped open for as long as `isConfirmingDelete` is true.
+ */
+const SessionRow = ({session, isConfirmingDelete, onOpen, onDelete}) => {
   const swipeable = useRef(null);
-  const isSwiping = useRef(false);
 
-  const handleSwipe = () => {
-    swipeable.current.close();
-    onDelete(session);
-  };
-
-  // The release that ends a swipe is not a tap.
-  const handlePress = () => {
-    if (!isSwiping.current) {
-      onOpen(session);
+  useEffect(() => {
+    if (isConfirmingDelete) {
+      const {close} = swipeable.current;
+      return () => close();
     }
-  };
+  }, [isConfirmingDelete]);
 
   return (
     <Swipeable
@@ -39,15 +36,14 @@ const SessionRow = ({session, onOpen, onDelete}) => {
       childrenContainerStyle={styles.card}
       overshootRight={false}
       renderRightActions={renderDeleteIndicator}
-      onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
-      onSwipeableOpen={handleSwipe}
-      onSwipeableClose={() => (isSwiping.current = false)}
+      onSwipeableWillOpen={() => onDelete(session)}
     >
       <SessionCard
         session={session}
+        disabled={isConfirmingDelete}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={() => onDelete(session)}
-        onPress={handlePress}
+        onPress={() => onOpen(session)}
       />
     </Swipeable>
   );
