@@ -11,8 +11,7 @@ const ANDROID_RESOURCES = path.join(ROOT_DIRECTORY, 'android/app/src/main/res');
 const IOS_CATALOG = path.join(ROOT_DIRECTORY, 'ios/Plumbline/Images.xcassets');
 
 const BRAND_COLOR = '#0077C8';
-const LINE_COLOR = '#B3D6EF';
-const DOT_COLOR = '#FFFFFF';
+const MARK_COLOR = '#FFFFFF';
 const RENDER_SIZE_PX = 2048;
 const LAUNCH_MARK_SIZE_PT = 288;
 const ANDROID_ICON_SIZES_PX = {
@@ -39,9 +38,12 @@ const createCircle = (centerY, radius, color) => ({
 });
 
 const DISC = createCircle(CENTER, VISIBLE_UNITS / 2, BRAND_COLOR);
+// The proportions of the logo on Home.
 const MARK_SHAPES = [
-  {top: 25, bottom: 83, radius: 0.875, color: LINE_COLOR},
-  ...[37, 54, 71].map((centerY) => createCircle(centerY, 5.75, DOT_COLOR)),
+  {top: 32.5, bottom: 75.5, radius: 0.875, color: MARK_COLOR},
+  ...[32.5, 50.5, 75.5].map((centerY) =>
+    createCircle(centerY, 5.75, MARK_COLOR),
+  ),
 ];
 
 const getPathData = (shape, scale) => {

@@ -5,8 +5,8 @@
     android:height="108dp"
     android:viewportWidth="108"
     android:viewportHeight="108">
-    <path android:fillColor="#B3D6EF" android:pathData="M53.125,25 A0.875,0.875 0 0,1 54.875,25 V83 A0.875,0.875 0 0,1 53.125,83 Z" />
-    <path android:fillColor="#FFFFFF" android:pathData="M48.25,37 A5.75,5.75 0 0,1 59.75,37 V37 A5.75,5.75 0 0,1 48.25,37 Z" />
-    <path android:fillColor="#FFFFFF" android:pathData="M48.25,54 A5.75,5.75 0 0,1 59.75,54 V54 A5.75,5.75 0 0,1 48.25,54 Z" />
-    <path android:fillColor="#FFFFFF" android:pathData="M48.25,71 A5.75,5.75 0 0,1 59.75,71 V71 A5.75,5.75 0 0,1 48.25,71 Z" />
+    <path android:fillColor="#FFFFFF" android:pathData="M53.125,32.5 A0.875,0.875 0 0,1 54.875,32.5 V75.5 A0.875,0.875 0 0,1 53.125,75.5 Z" />
+    <path android:fillColor="#FFFFFF" android:pathData="M48.25,32.5 A5.75,5.75 0 0,1 59.75,32.5 V32.5 A5.75,5.75 0 0,1 48.25,32.5 Z" />
+    <path android:fillColor="#FFFFFF" android:pathData="M48.25,50.5 A5.75,5.75 0 0,1 59.75,50.5 V50.5 A5.75,5.75 0 0,1 48.25,50.5 Z" />
+    <path android:fillColor="#FFFFFF" android:pathData="M48.25,75.5 A5.75,5.75 0 0,1 59.75,75.5 V75.5 A5.75,5.75 0 0,1 48.25,75.5 Z" />
 </vector>
