@@ -7,7 +7,7 @@ import AxisLabel from './AxisLabel';
 import PercentBars from './PercentBars';
 
 const AXIS_PERCENTS = [100, 50, 0];
-const TICK_LABEL_WIDTH = 56;
+const TICK_LABEL_WIDTH = 60;
 
 /**
  * A percentage bar chart. `ticks` are {label, position}, with the position as a

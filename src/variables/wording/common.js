@@ -66,7 +66,7 @@ const commonWording = {
 
   storage: {
     writeError:
-      'Your latest data is not saved yet. Keep Plumbline open and free some space on your phone.',
+      'Your latest data is not saved yet. Free some space on your phone before you quit Plumbline.',
     readError:
       'Some saved data could not be read. It has been left as it is on your phone.',
     discard: 'Discard',

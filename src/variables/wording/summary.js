@@ -34,11 +34,18 @@ const END_NOTES = {
   interrupted: 'Ended when the app was closed.',
 };
 
-const getTrackedLine = ({score, durations}, formatLength = formatDuration) => {
-  const format = (seconds) => formatLength(seconds, durations.unitSec);
+// With large text, a line must not break between a number and its unit.
+const formatUnbrokenDuration = (seconds, unitSec) =>
+  formatDuration(seconds, unitSec).replace(/ /g, '\u00A0');
+
+const getTrackedLine = (
+  {score, durations},
+  formatLength = formatUnbrokenDuration,
+) => {
+  const formatPart = (seconds) => formatLength(seconds, durations.unitSec);
   return score === null
-    ? `${format(durations.trackedSec)} tracked in ${format(durations.totalSec)}.`
-    : `${format(durations.goodSec)} of the ${format(durations.trackedSec)} tracked.`;
+    ? `${formatPart(durations.trackedSec)} tracked in ${formatPart(durations.totalSec)}.`
+    : `${formatPart(durations.goodSec)} of the ${formatPart(durations.trackedSec)} tracked.`;
 };
 
 const getBarSize = (barMinutes) =>
@@ -53,7 +60,7 @@ const summaryWording = {
       `${formatDate(timeMs, nowMs)}, ${formatTime(timeMs, is24Hour)}`;
     return isSameDay(startMs, endMs)
       ? `${formatDate(startMs, nowMs)}, ${formatTimeRange(startMs, endMs, is24Hour)}`
-      : `${formatDateTime(startMs)} to ${formatDateTime(endMs)}`;
+      : `${formatDateTime(startMs)}\nto ${formatDateTime(endMs)}`;
   },
   getSpokenHeadline: (summary) => {
     const opening =

@@ -15,7 +15,7 @@ export const listAxeViolations = async (page) => {
  */
 export const applyFontScale = (page, fontScale) =>
   page
-    .locator('div[dir="auto"]:not([data-scaled])')
+    .locator('[dir="auto"]:not([data-scaled])')
     .evaluateAll((elements, scale) => {
       elements.forEach((element) => {
         const fiberKey = Object.keys(element).find((key) =>
@@ -39,7 +39,7 @@ export const applyFontScale = (page, fontScale) =>
 /** Returns each visible text that overflows its own box or the screen's width. */
 export const listClippedTexts = (page) =>
   page
-    .locator('div[dir="auto"]:not([aria-hidden]):visible')
+    .locator('[dir="auto"]:not([aria-hidden]):visible')
     .evaluateAll((elements) =>
       elements
         .filter((element) => {

@@ -5,7 +5,7 @@ const startServer = async () => {
   globalThis.devServer = await createServer({
     configFile: 'dev/web/vite.config.mjs',
     logLevel: 'warn',
-    server: {port: 0, watch: null},
+    server: {port: 0, hmr: false},
   });
   await globalThis.devServer.listen();
   process.env.DEV_SERVER_URL = globalThis.devServer.resolvedUrls.local[0];

@@ -6,6 +6,7 @@ import ActionButton from '../../../components/Common/ActionButton';
 import Notice from '../../../components/Common/Notice';
 import Page from '../../../components/Common/Page';
 import usePoseReadings from '../../../hook/usePoseReadings';
+import {isValidReading} from '../../../posture/reading';
 import commonWording from '../../../variables/wording/common';
 import setupWording from '../../../variables/wording/setup';
 import LandmarkChecks from './LandmarkChecks';
@@ -13,11 +14,19 @@ import Silhouette from './Silhouette';
 
 const Positioning = ({onContinue}) => {
   const [reading, setReading] = useState(null);
+  const [side, setSide] = useState('left');
   const [hasCameraError, setHasCameraError] = useState(false);
+
+  const handleReading = (nextReading) => {
+    setReading(nextReading);
+    if (isValidReading(nextReading)) {
+      setSide(nextReading.side);
+    }
+  };
 
   usePoseReadings({
     isEnabled: !hasCameraError,
-    onReading: setReading,
+    onReading: handleReading,
     onError: () => setHasCameraError(true),
   });
 
@@ -33,7 +42,7 @@ const Positioning = ({onContinue}) => {
       </Text>
       <View style={styles.previewArea}>
         <CameraPreview style={styles.preview}>
-          <Silhouette side={reading?.side} />
+          <Silhouette side={side} />
         </CameraPreview>
       </View>
       {hasCameraError ? (
