@@ -18,7 +18,8 @@ const TICK_INTERVAL_MS = 100;
 
 /**
  * Drives one calibration run and returns its state. Calls onSuccess(measurement)
- * or onFailure('camera' | 'visibility'). Restarts after time in the background.
+ * or onFailure(reason), with 'visibility' or a POSE_ERROR value. Restarts after
+ * time in the background.
  */
 const useCalibrationRun = ({onSuccess, onFailure}) => {
   const {clock} = useDevices();
@@ -71,7 +72,7 @@ const useCalibrationRun = ({onSuccess, onFailure}) => {
   usePoseReadings({
     canSkipFrames: false,
     onReading: advanceRun,
-    onError: () => onFailure('camera'),
+    onError: ({code}) => onFailure(code),
   });
   useTicker(advanceRun, TICK_INTERVAL_MS, isScreenActive);
 

@@ -1,7 +1,6 @@
 import {useEffect, useRef, useState} from 'react';
-import {useSelector} from 'react-redux';
 import {useDevices} from '../context/DevicesContext';
-import {selectIsForeground} from '../store/lifecycle/slice';
+import useIsScreenActive from './useIsScreenActive';
 
 const checkCameraAccess = async ({camera, poseSource}) => {
   if (!(await camera.hasPermission())) {
@@ -20,19 +19,20 @@ const ensurePermissionRequested = async (camera) =>
   (await camera.hasPermission()) || camera.requestPermission();
 
 /**
- * Returns {status, retry}. The status is checking, denied, noCamera,
- * detectorFailed or ready, and is checked again on return to the foreground.
+ * Returns {status, retryCheck}. The status is checking, denied, noCamera,
+ * detectorFailed or ready, and is checked again whenever the screen becomes
+ * active.
  */
 const useCameraAccess = ({shouldRequestPermission}) => {
   const devices = useDevices();
-  const isForeground = useSelector(selectIsForeground);
+  const isScreenActive = useIsScreenActive();
   const [status, setStatus] = useState('checking');
   const [attemptCount, setAttemptCount] = useState(0);
   // Android's dialog itself changes the app state, so it opens once per mount.
   const permissionRequest = useRef(null);
 
   useEffect(() => {
-    if (!isForeground) {
+    if (!isScreenActive) {
       return;
     }
     let isCurrent = true;
@@ -51,14 +51,14 @@ const useCameraAccess = ({shouldRequestPermission}) => {
     return () => {
       isCurrent = false;
     };
-  }, [devices, isForeground, shouldRequestPermission, attemptCount]);
+  }, [devices, isScreenActive, shouldRequestPermission, attemptCount]);
 
-  const retry = () => {
+  const retryCheck = () => {
     setStatus('checking');
     setAttemptCount(attemptCount + 1);
   };
 
-  return {status, retry};
+  return {status, retryCheck};
 };
 
 export default useCameraAccess;

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useSelector} from 'react-redux';
 import {useDevices} from '../context/DevicesContext';
 import {EMPTY_ASSESSMENT} from '../posture/assessment';
@@ -10,6 +10,7 @@ import {
 import {selectCalibration} from '../store/calibration/slice';
 import {selectSettings} from '../store/settings/slice';
 import useCameraAccess from './useCameraAccess';
+import useIsScreenActive from './useIsScreenActive';
 import usePoseReadings from './usePoseReadings';
 
 /**
@@ -21,12 +22,15 @@ const useGaugePreview = () => {
   const settings = useSelector(selectSettings);
   const calibration = useSelector(selectCalibration);
   const access = useCameraAccess({shouldRequestPermission: false});
+  const isScreenActive = useIsScreenActive();
   const [monitor, setMonitor] = useState(() =>
     createMonitor(clock.getMonotonicMs()),
   );
   const [isInterrupted, setIsInterrupted] = useState(false);
   const cameraStatus = isInterrupted ? 'interrupted' : access.status;
   const status = calibration ? cameraStatus : 'notCalibrated';
+
+  useEffect(() => setIsInterrupted(false), [isScreenActive]);
 
   const handleReading = (reading) => {
     const nowMs = clock.getMonotonicMs();

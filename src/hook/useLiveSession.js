@@ -1,15 +1,14 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useEffect, useEffectEvent, useRef} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
-import {SESSION_STATE} from '../posture/constants';
 import {
   selectIsCameraRequired,
   selectOpenSessionId,
 } from '../store/session/selectors';
 import {
   pauseRunningSession,
-  pauseSession,
   processReading,
+  reportCameraFault,
   startSession,
 } from '../store/session/thunks';
 import usePoseReadings from './usePoseReadings';
@@ -43,7 +42,7 @@ const useLiveSession = (onEnded) => {
   usePoseReadings({
     isEnabled: isCameraRequired,
     onReading: (reading) => dispatch(processReading(reading)),
-    onError: () => dispatch(pauseSession(SESSION_STATE.pausedSystem)),
+    onError: () => dispatch(reportCameraFault()),
   });
 };
 

@@ -81,7 +81,13 @@ export const assessReading = (
 };
 
 /** Returns what a gauge shows. The status is null before the first reading. */
-export const getGaugeValue = (assessment, area) => ({
-  status: assessment.assessedAtMs === null ? null : assessment[area].status,
-  deviationDeg: Math.round(assessment[area].deviationDeg),
-});
+export const getGaugeValue = (assessment, area) => {
+  const {status, deviationDeg, isOverThreshold} = assessment[area];
+  return {
+    status: assessment.assessedAtMs === null ? null : status,
+    // 12.4° over a threshold of 12° must not be shown as 12°.
+    deviationDeg: isOverThreshold
+      ? Math.ceil(deviationDeg - THRESHOLD_TOLERANCE_DEG)
+      : Math.round(deviationDeg),
+  };
+};

@@ -2,8 +2,8 @@ import {getAngles, getInvalidReason, isValidReading} from './reading';
 import {getMedian, isAtLeastHalf} from './statistics';
 
 const MIN_VALID_FRAME_RATIO = 0.6;
-// A camera that stalls during capture must not yield a one-frame baseline.
-const MIN_CAPTURED_FRAME_COUNT = 3;
+// A camera that stalls during capture must not yield a baseline of one moment.
+const MIN_CAPTURED_SPAN_MS = 3000;
 
 export const CALIBRATION_PHASE = {
   waiting: 'waiting',
@@ -83,6 +83,8 @@ export const updateCalibrationRun = (run, nowMs, reading) => {
 
 /** Returns the calibration of a finished run, or null if the run failed. */
 export const getCalibrationResult = ({readings}) =>
-  readings.length >= MIN_CAPTURED_FRAME_COUNT
+  readings.some(
+    ({timestamp}) => timestamp - readings[0].timestamp >= MIN_CAPTURED_SPAN_MS,
+  )
     ? computeCalibration(readings)
     : null;

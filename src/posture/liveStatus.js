@@ -1,6 +1,6 @@
 import {MINUTE_MS, SESSION_STATE} from './constants';
 import {isCameraRequired} from './monitor';
-import {isMostlyValid} from './visibility';
+import {isMostlyValid, isUnreliable} from './visibility';
 
 const PERSISTENT_BAD_MS = 3 * MINUTE_MS;
 
@@ -12,7 +12,9 @@ export const getLiveStatus = (monitor) => {
   if (monitor.state !== SESSION_STATE.monitoring) {
     return 'paused';
   }
-  const isUntracked = monitor.absence || monitor.visibility.hasSideChanged;
+  const {absence, visibility} = monitor;
+  const isUntracked =
+    absence || visibility.hasSideChanged || isUnreliable(visibility);
   return isUntracked ? 'noPerson' : 'monitoring';
 };
 

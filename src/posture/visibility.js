@@ -5,17 +5,23 @@ const RECENT_WINDOW_MS = 2000;
 const RETURN_DURATION_MS = 2000;
 const RETURN_MAX_GAP_MS = 1000;
 const SIDE_CHANGE_MS = 3000;
+// A dropout of almost 3 s, plus the 1 s that refills half of the recent window.
+const UNRELIABLE_TIMEOUT_MS = 4000;
 
 /** Visibility records how reliably, and from which side, the user is seen. */
 export const createVisibility = (atMs) => ({
   recentReadings: [],
   lastReadingAtMs: atMs,
   lastValidAtMs: atMs,
+  lastMostlyValidAtMs: atMs,
   validSinceMs: atMs,
   invalidReason: null,
   otherSideSinceMs: null,
   hasSideChanged: false,
 });
+
+export const isMostlyValid = ({recentReadings}) =>
+  isAtLeastHalf(recentReadings, (recent) => recent.isValid);
 
 /** Records one reading, valid or not, and returns the next visibility. */
 export const recordReading = (visibility, reading, atMs, calibratedSide) => {
@@ -37,6 +43,9 @@ export const recordReading = (visibility, reading, atMs, calibratedSide) => {
   }
 
   next.lastValidAtMs = atMs;
+  if (isMostlyValid(next)) {
+    next.lastMostlyValidAtMs = atMs;
+  }
   if (atMs - visibility.lastValidAtMs > RETURN_MAX_GAP_MS) {
     next.validSinceMs = atMs;
   }
@@ -60,8 +69,9 @@ export const recordReading = (visibility, reading, atMs, calibratedSide) => {
 export const isLastReadingUsable = ({invalidReason, otherSideSinceMs}) =>
   invalidReason === null && otherSideSinceMs === null;
 
-export const isMostlyValid = ({recentReadings}) =>
-  isAtLeastHalf(recentReadings, (recent) => recent.isValid);
+/** Whether valid readings have been too sparse to trust for over 4 s. */
+export const isUnreliable = ({lastReadingAtMs, lastMostlyValidAtMs}) =>
+  lastReadingAtMs - lastMostlyValidAtMs > UNRELIABLE_TIMEOUT_MS;
 
 export const hasUserReturned = (visibility) =>
   visibility.invalidReason === null &&

@@ -8,7 +8,7 @@ export const formatDate = (time, nowMs) =>
   );
 
 export const formatTime = (time, is24Hour) =>
-  moment(time).format(is24Hour ? 'H:mm' : 'h:mm A');
+  moment(time).format(is24Hour ? 'H:mm' : 'h:mm\u00A0A');
 
 export const formatTimeRange = (startTime, endTime, is24Hour) =>
   `${formatTime(startTime, is24Hour)}-${formatTime(endTime, is24Hour)}`;

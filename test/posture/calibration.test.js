@@ -84,7 +84,10 @@ describe('a calibration run', () => {
     ]);
   });
 
-  test('fails when the camera stalls after one frame', () => {
-    expect(getCalibrationResult({readings: [createReading()]})).toBeNull();
+  test('fails when the camera stalls after 1 s', () => {
+    const readings = [0, 250, 500, 750, 1000].map((atMs) =>
+      createReading({}, atMs),
+    );
+    expect(getCalibrationResult({readings})).toBeNull();
   });
 });

@@ -144,6 +144,7 @@ describe('the longest good streak', () => {
   test.each([
     ['continues through grace', POSE.crane, 3, 32.75],
     ['continues through a 1 s dropout', POSE.nobody, 1, 30.75],
+    ['continues through a 2.5 s dropout', POSE.nobody, 2.5, 29],
     ['ends on bad posture', POSE.crane, 10, 18.5],
     ['ends on away', POSE.nobody, 10, 17.75],
   ])('%s', (_, pose, durationSec, expectedSec) => {
@@ -195,5 +196,27 @@ describe('the session timeout', () => {
       pausedMs: 0,
       events: [],
     });
+  });
+});
+
+describe.each([3, 10])('with one valid reading in %d for an hour', (period) => {
+  const simulator = startUpright();
+
+  beforeAll(() =>
+    simulator.feedPose(
+      (index) => (index % period === 0 ? POSE.crane : POSE.nobody),
+      3600,
+    ),
+  );
+
+  test('nothing prompts', () => {
+    expect(simulator.getTotals()).toMatchObject({
+      neckAlerts: 0,
+      standUpPrompts: 0,
+    });
+  });
+
+  test('the status is not Monitoring', () => {
+    expect(getLiveStatus(simulator.getMonitor())).toBe('noPerson');
   });
 });

@@ -2,6 +2,7 @@ import {launchHeadlessApp} from '../../dev/simulation/headlessApp';
 import {createMemoryStorage} from '../../dev/simulation/memoryStorage';
 import {POSE} from '../../dev/simulation/readings';
 import {updateAppState} from '../../src/store/lifecycle/thunks';
+import {retryReads} from '../../src/store/persistence/thunks';
 import {selectMonitor} from '../../src/store/session/selectors';
 import {endSession} from '../../src/store/session/thunks';
 import {listStoredSessions, readStoredRow} from '../support/storedData';
@@ -89,4 +90,19 @@ test('going to the background writes without waiting for a timer', async () => {
     trackedSec: 2.5,
   });
   await completion;
+});
+
+test('a session restored in the background still counts the time since the kill', async () => {
+  const {phone} = await launchSession();
+  const storage = createMemoryStorage(phone.storage.rows);
+  storage.unreadableKeys.add('session');
+  const app = await launchHeadlessApp({
+    storage,
+    startWallMs: phone.clock.getWallMs() + 60000,
+  });
+  await app.runAction(updateAppState(false));
+  storage.unreadableKeys.clear();
+  await app.runAction(retryReads());
+  await app.runAction(updateAppState(true));
+  expect(app.selectState(selectMonitor).pausedMs).toBe(60000);
 });

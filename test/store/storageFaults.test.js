@@ -151,6 +151,24 @@ test("deleting a session keeps the day's other session and its timeline", async 
   expect(readStoredRow(app.phone.storage, TIMELINES_KEY)).toMatchObject([{id}]);
 });
 
+test('a session with a corrupt timeline row can be deleted', async () => {
+  const storage = await createUsedStorage();
+  storage.rows.set(TIMELINES_KEY, '{');
+  const app = await launchHeadlessApp({storage});
+  await app.runAction(deleteSession(app.selectState(selectSessions)[0]));
+  expect(listStoredSessions(storage)).toEqual([]);
+});
+
+test('a deletion that fails keeps the timeline', async () => {
+  const storage = await createUsedStorage();
+  const app = await launchHeadlessApp({storage});
+  storage.unreadableKeys.add(SESSIONS_KEY);
+  await expect(
+    app.runAction(deleteSession(app.selectState(selectSessions)[0])),
+  ).rejects.toThrow(SESSIONS_KEY);
+  expect(readStoredRow(storage, TIMELINES_KEY)).toHaveLength(1);
+});
+
 describe('Delete all data', () => {
   test('during a running session leaves nothing behind', async () => {
     const app = await launchHeadlessApp({storage: await createUsedStorage()});

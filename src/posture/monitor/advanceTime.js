@@ -1,5 +1,6 @@
 import {END_REASON, HOUR_MS, MINUTE_MS, SESSION_STATE} from '../constants';
 import {INITIAL_STAND_UP} from '../standUp';
+import {isUnreliable} from '../visibility';
 import {isCameraRequired} from './state';
 import {endMonitor, markUserAbsent, pauseMonitor} from './transitions';
 
@@ -15,7 +16,7 @@ const countTimeUntil = (draft, targetMs) => {
     draft.awayMs += durationMs;
   } else if (!isCameraRequired(draft)) {
     draft.pausedMs += durationMs;
-  } else if (!draft.absence) {
+  } else if (!draft.absence && !isUnreliable(draft.visibility)) {
     const seatedMs = draft.standUp.seatedMs + durationMs;
     draft.standUp = {...draft.standUp, seatedMs};
   }

@@ -6,6 +6,7 @@ import {
   hasUserReturned,
   isLastReadingUsable,
   isMostlyValid,
+  isUnreliable,
   recordReading,
 } from '../visibility';
 import {DROPOUT_TIMEOUT_MS} from './advanceTime';
@@ -35,7 +36,7 @@ const issuePrompt = (draft, settings) => {
     (area) => draft.assessment[area].status === AREA_STATUS.bad,
   );
   const areas = getDuePromptAreas(draft, settings);
-  if (areas.length === 0) {
+  if (areas.length === 0 || !isMostlyValid(draft.visibility)) {
     return [];
   }
   draft.promptedAreas = [...new Set([...draft.promptedAreas, ...areas])];
@@ -54,6 +55,10 @@ export const applyReading = (draft, reading, config) => {
   draft.visibility = recordReading(draft.visibility, reading, atMs, side);
   if (draft.absence && hasUserReturned(draft.visibility)) {
     markUserPresent(draft);
+  }
+  if (isUnreliable(draft.visibility)) {
+    resetAssessment(draft);
+    return [];
   }
   if (atMs - (draft.assessment.assessedAtMs ?? atMs) >= DROPOUT_TIMEOUT_MS) {
     resetAssessment(draft);

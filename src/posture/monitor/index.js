@@ -17,6 +17,9 @@ const applyCommand = (draft, input) => {
     case 'pause':
       pauseMonitor(draft, input.state);
       break;
+    case 'cameraFault':
+      pauseMonitor(draft, SESSION_STATE.pausedSystem);
+      break;
     case 'resume':
       resumeMonitor(draft);
       break;
@@ -41,9 +44,10 @@ const applyCommand = (draft, input) => {
  *   tick               Only checks the deadlines.
  *   gap {gapMs}        Time that the monotonic clock did not measure, spent in
  *                      the background or with the process dead.
- *   pause {state}, resume, snoozeStandUp, completeStandUp, end
+ *   pause {state}, cameraFault, resume, snoozeStandUp, completeStandUp, end
  *
- * An outcome is {type: 'prompt', areas} or {type: 'standUp'}.
+ * An outcome is {type: 'prompt', areas}, {type: 'standUp'} or
+ * {type: 'cameraFault'}.
  */
 export const updateMonitor = (monitor, input, config) => {
   if (monitor.state === SESSION_STATE.ended) {
@@ -69,6 +73,12 @@ export const updateMonitor = (monitor, input, config) => {
     draft.standUp = PROMPTED_STAND_UP;
     logEvent(draft, EVENT_KIND.standUp);
     outcomes.push({type: 'standUp'});
+  }
+
+  const hasStopped =
+    isCameraRequired(monitor) && draft.state === SESSION_STATE.pausedSystem;
+  if (hasStopped && input.type !== 'pause') {
+    outcomes.push({type: 'cameraFault'});
   }
   return {monitor: draft, outcomes};
 };

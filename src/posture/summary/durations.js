@@ -18,7 +18,8 @@ export const getNotMeasuredSec = (session) =>
  */
 export const roundDurations = (session) => {
   const totalSec = getTotalSec(session);
-  const unitSec = totalSec < SECONDS_PRECISION_LIMIT_SEC ? 1 : 60;
+  const headlineSec = session.trackedSec > 0 ? session.trackedSec : totalSec;
+  const unitSec = headlineSec < SECONDS_PRECISION_LIMIT_SEC ? 1 : 60;
   const roundDown = (seconds) => Math.floor(seconds / unitSec) * unitSec;
 
   const parts = Object.entries({
@@ -43,27 +44,17 @@ export const roundDurations = (session) => {
       ]),
   );
 
-  // A subset never exceeds its superset, and equals it when the two are equal.
-  const roundSubset = (seconds, supersetSec, roundedSupersetSec) =>
-    seconds === supersetSec
-      ? roundedSupersetSec
-      : Math.min(roundDown(seconds + unitSec / 2), roundedSupersetSec);
-  const goodSec = roundSubset(
-    session.goodSec,
-    session.trackedSec,
-    rounded.trackedSec,
-  );
-  const streakSec = roundSubset(
-    session.longestGoodStreakSec,
-    session.goodSec,
-    goodSec,
-  );
+  // Scaled with the tracked time, so that their ratio agrees with the score.
+  const scale =
+    session.trackedSec > 0 ? rounded.trackedSec / session.trackedSec : 0;
+  const roundTrackedShare = (seconds) =>
+    roundDown(seconds * scale + unitSec / 2);
 
   return {
     ...rounded,
     unitSec,
     totalSec: roundDown(totalSec),
-    goodSec,
-    streakSec,
+    goodSec: roundTrackedShare(session.goodSec),
+    streakSec: roundTrackedShare(session.longestGoodStreakSec),
   };
 };

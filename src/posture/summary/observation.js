@@ -1,4 +1,4 @@
-import {AREAS, MINUTE_MS} from '../constants';
+import {AREAS, END_REASON, MINUTE_MS} from '../constants';
 import {computeGoodPercent, sumTrackedTime} from '../score';
 import {getTotalSec} from '../session';
 import {getNotMeasuredSec} from './durations';
@@ -20,9 +20,11 @@ const STEADIEST = {
 const getUnpausedSec = (session) => getTotalSec(session) - session.pausedSec;
 const countAlerts = ({neckAlerts, torsoAlerts}) => neckAlerts + torsoAlerts;
 
+// A timed-out session is dated to the start of its absence, so it looks short.
 const observeNoView = ({session}) =>
   session.trackedSec < NO_VIEW.maxTrackedSec &&
-  getUnpausedSec(session) >= NO_VIEW.minUnpausedSec
+  (session.endReason === END_REASON.timeout ||
+    getUnpausedSec(session) >= NO_VIEW.minUnpausedSec)
     ? {kind: 'noView'}
     : null;
 

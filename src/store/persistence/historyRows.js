@@ -1,4 +1,5 @@
 import moment from 'moment';
+import {READ_ERROR_NAME} from './rowStorage';
 
 const SESSIONS_PREFIX = 'sessions:';
 const TIMELINES_PREFIX = 'timelines:';
@@ -37,20 +38,28 @@ export const createHistoryRows = (rowStorage) => {
     return items;
   };
 
-  const replaceEntry = async ({id, startedAt}, sessions, timelines) => {
-    const date = getRowDate(startedAt);
-    await replaceItem(TIMELINES_PREFIX + date, id, timelines);
-    return {[date]: await replaceItem(SESSIONS_PREFIX + date, id, sessions)};
-  };
-
   return {
     readSessions: (date) => readItems(SESSIONS_PREFIX + date),
     readTimeline: async ({id, startedAt}) => {
       const items = await readItems(TIMELINES_PREFIX + getRowDate(startedAt));
       return items.find((timeline) => timeline.id === id);
     },
-    saveEntry: ({session, timeline}) =>
-      replaceEntry(session, [session], [{id: session.id, ...timeline}]),
-    removeEntry: (session) => replaceEntry(session, [], []),
+    saveEntry: async ({session, timeline}) => {
+      const {id, startedAt} = session;
+      const date = getRowDate(startedAt);
+      await replaceItem(TIMELINES_PREFIX + date, id, [{id, ...timeline}]);
+      return {[date]: await replaceItem(SESSIONS_PREFIX + date, id, [session])};
+    },
+    removeEntry: async ({id, startedAt}) => {
+      const date = getRowDate(startedAt);
+      const sessions = await replaceItem(SESSIONS_PREFIX + date, id, []);
+      await replaceItem(TIMELINES_PREFIX + date, id, []).catch((error) => {
+        // An unreadable row has its own error message, which offers Discard.
+        if (error.name !== READ_ERROR_NAME) {
+          throw error;
+        }
+      });
+      return {[date]: sessions};
+    },
   };
 };

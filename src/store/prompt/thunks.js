@@ -24,7 +24,13 @@ export const deliverPosturePrompt = (areas) =>
   deliverPrompt(CUE.posture, promptWording.getPosturePhrase(areas));
 
 /** Delivers an outcome of updateMonitor. */
-export const deliverOutcome = (outcome) =>
-  outcome.type === 'standUp'
-    ? deliverPrompt(CUE.standUp, promptWording.standUp)
-    : deliverPosturePrompt(outcome.areas);
+export const deliverOutcome = ({type, areas}) => {
+  switch (type) {
+    case 'prompt':
+      return deliverPosturePrompt(areas);
+    case 'standUp':
+      return deliverPrompt(CUE.standUp, promptWording.standUp);
+    case 'cameraFault':
+      return deliverPrompt(CUE.calibration, promptWording.monitoringStopped);
+  }
+};

@@ -8,7 +8,7 @@ import {
 } from '../../posture/session';
 import {selectCalibration} from '../calibration/slice';
 import {archivePendingSessions} from '../history/thunks';
-import {selectIsForeground} from '../lifecycle/slice';
+import {selectIsForeground, setBackgroundedAt} from '../lifecycle/slice';
 import {deliverOutcome} from '../prompt/thunks';
 import {selectSettings} from '../settings/slice';
 import {
@@ -24,6 +24,7 @@ const PERIODIC_INPUT_TYPES = ['reading', 'tick'];
 
 const isCheckpointDue = (checkpoint, monitor, input) =>
   !PERIODIC_INPUT_TYPES.includes(input.type) ||
+  monitor.state !== checkpoint.session.state ||
   monitor.elapsedMs - checkpoint.elapsedMs >= CHECKPOINT_INTERVAL_MS;
 
 /** Runs one input through the rules, then stores and delivers the result. */
@@ -59,6 +60,7 @@ export const processReading = (reading) =>
   applyInput({type: 'reading', reading});
 export const checkDeadlines = () => applyInput({type: 'tick'});
 export const pauseSession = (state) => applyInput({type: 'pause', state});
+export const reportCameraFault = () => applyInput({type: 'cameraFault'});
 export const resumeSession = () => applyInput({type: 'resume'});
 export const snoozeStandUp = () => applyInput({type: 'snoozeStandUp'});
 export const completeStandUp = () => applyInput({type: 'completeStandUp'});
@@ -109,5 +111,10 @@ export const restoreSession =
     const {id, calibrationId, startedAt} = checkpoint.session;
     const monitor = restoreMonitor(checkpoint, clock.getMonotonicMs());
     dispatch(openSession({identity: {id, calibrationId, startedAt}, monitor}));
-    dispatch(countGapSince(Date.parse(checkpoint.lastSeenAt)));
+    const lastSeenWallMs = Date.parse(checkpoint.lastSeenAt);
+    dispatch(
+      selectIsForeground(getState())
+        ? countGapSince(lastSeenWallMs)
+        : setBackgroundedAt(lastSeenWallMs),
+    );
   };

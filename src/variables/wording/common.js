@@ -1,3 +1,5 @@
+import {POSE_ERROR} from '../devices';
+
 const commonWording = {
   appName: 'Plumbline',
   back: 'Back',
@@ -38,8 +40,12 @@ const commonWording = {
   camera: {
     preview: 'Camera preview',
     starting: 'Getting the camera ready',
-    stopped:
-      'The camera stopped. Close any other app that is using it, then retry.',
+    poseError: {
+      [POSE_ERROR.cameraInterrupted]:
+        'The camera stopped. Close any other app that is using it, then retry.',
+      [POSE_ERROR.detectorFailed]:
+        'Posture detection stopped. Retry, or restart Plumbline.',
+    },
     openSettings: 'Open settings',
     denied: {
       title: 'Plumbline needs the camera',
@@ -70,7 +76,7 @@ const commonWording = {
     readError:
       'Some saved data could not be read. It has been left as it is on your phone.',
     discard: 'Discard',
-    discardPopup: {
+    discardDialog: {
       title: 'Discard the unreadable data?',
       message:
         'Only what cannot be read is removed; everything else stays. This cannot be undone.',

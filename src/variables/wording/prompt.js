@@ -6,6 +6,7 @@ const promptWording = {
       ? 'Sit up straight and lift your head'
       : SINGLE_AREA_PHRASES[areas[0]],
   standUp: 'Time to stand up',
+  monitoringStopped: 'Monitoring has stopped',
   calibrationStarted: 'Hold still',
   calibrationSucceeded: 'Calibration done',
   calibrationFailed: 'Calibration did not work',

@@ -45,7 +45,7 @@ const settingsWording = {
   modelCredit:
     'Pose detection uses the BlazePose models from MediaPipe, © Google LLC, under the Apache License 2.0.',
   deleteAll: 'Delete all data',
-  deleteAllPopup: {
+  deleteAllDialog: {
     title: 'Delete all data?',
     message:
       'Every session and your calibration will be removed, and settings return to their defaults. This cannot be undone.',

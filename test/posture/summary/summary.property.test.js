@@ -96,12 +96,20 @@ test('the displayed parts add up to the displayed total', () => {
 
 test('each displayed part is a whole unit within one unit of its true value', () => {
   assertForAnySummary(({durations}, {session}) => {
-    for (const name of ['trackedSec', 'goodSec', 'awaySec', 'pausedSec']) {
+    for (const name of ['trackedSec', 'awaySec', 'pausedSec']) {
       expect(durations[name] % durations.unitSec).toBe(0);
       expect(Math.abs(durations[name] - session[name])).toBeLessThan(
         durations.unitSec,
       );
     }
+  });
+});
+
+test('the displayed good share agrees with the true one to half a unit', () => {
+  assertForAnySummary(({durations}, {session}) => {
+    const goodShare = session.goodSec / session.trackedSec || 0;
+    const errorSec = durations.goodSec - goodShare * durations.trackedSec;
+    expect(Math.abs(errorSec)).toBeLessThan(durations.unitSec / 2 + 1e-6);
   });
 });
 
