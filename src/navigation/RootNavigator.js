@@ -3,6 +3,7 @@ import {createStackNavigator} from '@react-navigation/stack';
 import {useEffect, useState} from 'react';
 import {StatusBar} from 'react-native';
 import sharedStyles from '../assets/styles';
+import {spacing} from '../assets/styles/variables';
 import {useDevices} from '../context/DevicesContext';
 import useAppLifecycle from '../hook/useAppLifecycle';
 import usePrefersReducedMotion from '../hook/usePrefersReducedMotion';
@@ -14,6 +15,7 @@ import Settings from '../screen/Settings';
 import Setup from '../screen/Setup';
 import Summary from '../screen/Summary';
 import {ROUTE} from '../variables/routes';
+import commonWording from '../variables/wording/common';
 
 const SCREENS = {
   [ROUTE.home]: Home,
@@ -24,7 +26,13 @@ const SCREENS = {
   [ROUTE.history]: History,
   [ROUTE.settings]: Settings,
 };
-const SCREEN_OPTIONS = {headerShown: false, cardStyle: sharedStyles.fill};
+const SCREEN_OPTIONS = {
+  title: commonWording.appName,
+  headerShown: false,
+  cardStyle: sharedStyles.fill,
+  // Keeps the iOS back swipe clear of the sliders and the chart.
+  gestureResponseDistance: spacing.md,
+};
 const REDUCED_MOTION_OPTIONS = {...SCREEN_OPTIONS, animation: 'none'};
 
 // The user sits out of reach of the phone on these screens.
@@ -45,7 +53,6 @@ const RootNavigator = () => {
 
   return (
     <NavigationContainer
-      documentTitle={{enabled: false}}
       onStateChange={({routes, index}) => setRouteName(routes[index].name)}
     >
       <StatusBar

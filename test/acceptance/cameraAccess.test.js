@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {POSE} from '../../dev/simulation/readings';
 import {
   expectText,
@@ -62,4 +62,19 @@ test('Setup restarts an interrupted camera on Retry', async () => {
   expect(phone.cameraRun).toBeNull();
   await pressButton('Retry');
   expect(phone.cameraRun).not.toBeNull();
+});
+
+test('going back while the models load starts no session', async () => {
+  const phone = await launchApp({isCalibrated: true});
+  let finishLoading;
+  phone.devices.poseSource.loadModels = () =>
+    new Promise((resolve) => {
+      finishLoading = resolve;
+    });
+  await pressButton('Start Session');
+  await act(async () =>
+    fireEvent.press(screen.getByRole('button', {name: 'Back'})),
+  );
+  await performAction(finishLoading);
+  expect(phone.readOpenSession()).toBeUndefined();
 });

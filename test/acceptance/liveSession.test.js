@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {POSE} from '../../dev/simulation/readings';
 import {
   expectNoText,
@@ -65,6 +66,14 @@ describe('status', () => {
     const phone = await launchLiveSession({settings: {autoPause: false}});
     await phone.feedPose(POSE.nobody, 4);
     expectText('No person');
+  });
+
+  test('is announced to screen readers', async () => {
+    const phone = await launchLiveSession();
+    await phone.feedPose(POSE.nobody, 4);
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Away (paused)',
+    );
   });
 
   test('says why readings are invalid', async () => {
@@ -152,6 +161,23 @@ describe('the camera', () => {
     expectText(/Resume when you are ready/);
     expect(phone.cameraRun).toBeNull();
   });
+
+  test.each([
+    ['an error', interruptCamera, [{speech: 'Monitoring has stopped'}]],
+    [
+      'a stall',
+      (phone) => phone.feedPose(null, 60),
+      [{speech: 'Monitoring has stopped'}],
+    ],
+    ['the background', (phone) => phone.moveToBackground(), []],
+  ])(
+    'is cued only for a fault when stopped by %s',
+    async (_, stopCamera, expectedPrompts) => {
+      const phone = await launchLiveSession({settings: {promptType: 'spoken'}});
+      await stopCamera(phone);
+      expect(phone.prompts).toEqual(expectedPrompts);
+    },
+  );
 
   test('is mounted only by the focused screen', async () => {
     const phone = await launchLiveSession();

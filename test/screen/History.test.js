@@ -5,6 +5,7 @@ import {
   expectNoText,
   expectText,
   launchApp,
+  performAccessibilityAction,
   performAction,
   pressButton,
 } from '../support/appDriver';
@@ -54,12 +55,9 @@ test("Done on a session's summary leads to Home", async () => {
 
 test('the screen reader action deletes a session after confirmation', async () => {
   await openHistory();
-  await performAction(() =>
-    fireEvent(
-      screen.getByRole('button', {name: /11 Jan/}),
-      'accessibilityAction',
-      {nativeEvent: {actionName: 'delete'}},
-    ),
+  await performAccessibilityAction(
+    screen.getByRole('button', {name: /11 Jan/}),
+    'delete',
   );
   await pressButton('Delete');
   expect(listCardLabels()).toEqual(['Sat 9 Jan, 25 min, From 9:02, 0%']);

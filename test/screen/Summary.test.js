@@ -3,7 +3,7 @@ import {
   expectNoText,
   expectText,
   launchApp,
-  performAction,
+  performAccessibilityAction,
   pressButton,
 } from '../support/appDriver';
 import {createScriptedEntry} from '../support/sessionFixtures';
@@ -23,12 +23,9 @@ const expectLabel = (label) =>
   expect(screen.getByLabelText(label)).toBeOnTheScreen();
 
 const stepChart = (actionName) =>
-  performAction(() =>
-    fireEvent(
-      screen.getByRole('adjustable', {name: /^Good posture/}),
-      'accessibilityAction',
-      {nativeEvent: {actionName}},
-    ),
+  performAccessibilityAction(
+    screen.getByRole('adjustable', {name: /^Good posture/}),
+    actionName,
   );
 
 describe('cases', () => {
@@ -45,13 +42,16 @@ describe('cases', () => {
     );
   });
 
-  test('a long session with nothing tracked explains why and links to Setup', async () => {
-    await openSummary([['nobody', 2400]]);
-    expectText('Too short to score');
-    expectText('The camera had no clear view of you.');
-    await pressButton('Check your setup');
-    expectText(/^Place the phone at your side/);
-  });
+  test.each([2400, 15000])(
+    '%d s with nothing tracked explains why and links to Setup',
+    async (durationSec) => {
+      await openSummary([['nobody', durationSec]]);
+      expectText('Too short to score');
+      expectText('The camera had no clear view of you.');
+      await pressButton('Check your setup');
+      expectText(/^Place the phone at your side/);
+    },
+  );
 
   test('under 10 minutes, durations have minutes and seconds', async () => {
     await openSummary([
@@ -63,11 +63,13 @@ describe('cases', () => {
 
   test('under 10 minutes, bars have a capped width', async () => {
     await openSummary([['upright', 120]]);
-    fireEvent(screen.getByTestId('chart-plot'), 'layout', {
+    fireEvent(screen.getByTestId('chart-plot', {hidden: true}), 'layout', {
       nativeEvent: {layout: {width: 300}},
     });
     expect(
-      screen.getAllByTestId('percent-bar').map(({props}) => props.width),
+      screen
+        .getAllByTestId('percent-bar', {hidden: true})
+        .map(({props}) => props.width),
     ).toEqual([28, 28]);
   });
 
@@ -161,6 +163,27 @@ test('shows every figure of a session', async () => {
     'Away: 14 minutes',
     'Paused: 14 minutes',
   ]);
+});
+
+test.each([
+  [
+    '9 min of the 10 min tracked.',
+    [
+      ['upright', 570],
+      ['crane', 85],
+    ],
+  ],
+  [
+    '50 s of the 1 min 24 s tracked.',
+    [
+      ['upright', 45],
+      ['crane', 40],
+      ['pause', 600],
+    ],
+  ],
+])('the headline "%s" agrees with the score', async (expectedText, steps) => {
+  await openSummary(steps);
+  expectText(expectedText);
 });
 
 test('follows the 12-hour setting', async () => {

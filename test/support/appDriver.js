@@ -38,6 +38,11 @@ export const performAction = async (action) => {
 export const pressButton = (name) =>
   performAction(() => fireEvent.press(screen.getByRole('button', {name})));
 
+export const performAccessibilityAction = (element, actionName) =>
+  performAction(() =>
+    fireEvent(element, 'accessibilityAction', {nativeEvent: {actionName}}),
+  );
+
 /** Renders App on a simulated phone, which it returns with driver methods. */
 export const launchApp = async ({
   isCalibrated,

@@ -13,7 +13,7 @@ const {camera: wording} = commonWording;
 /** Mounts its children once the camera and the detector are ready. */
 const CameraGate = ({title, children}) => {
   const {camera} = useDevices();
-  const {status, retry} = useCameraAccess({shouldRequestPermission: true});
+  const {status, retryCheck} = useCameraAccess({shouldRequestPermission: true});
 
   if (status === 'ready') {
     return children;
@@ -27,7 +27,7 @@ const CameraGate = ({title, children}) => {
           <ActivityIndicator
             size="large"
             color={colors.brand}
-            aria-label={commonWording.loading}
+            accessibilityLabel={commonWording.loading}
           />
           <Text style={[sharedStyles.body, sharedStyles.centeredText]}>
             {wording.starting}
@@ -43,7 +43,7 @@ const CameraGate = ({title, children}) => {
         onPress={() => camera.openSettings()}
       />
     ) : (
-      <ActionButton title={commonWording.retry} onPress={retry} />
+      <ActionButton title={commonWording.retry} onPress={retryCheck} />
     );
   return (
     <Page title={title} actions={action}>

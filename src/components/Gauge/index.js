@@ -48,7 +48,7 @@ const Gauge = ({area, status, deviationDeg, thresholdDeg, isCompact}) => {
       <GaugeArc progress={arcDeg / maxDeg} color={colors[status]}>
         <Text
           allowFontScaling={false}
-          style={isCompact ? sharedStyles.headline : sharedStyles.glance}
+          style={isCompact ? sharedStyles.headline : sharedStyles.displaySmall}
         >
           {status ? `${deviationDeg}°` : commonWording.noValue}
         </Text>

@@ -48,7 +48,7 @@ const StorageNotice = ({shouldShowReadError = true}) => {
       )}
       {isConfirming && (
         <ConfirmDialog
-          wording={wording.discardPopup}
+          wording={wording.discardDialog}
           confirmTitle={wording.discard}
           onConfirm={() => dispatch(discardUnreadableRows())}
           onClose={() => setIsConfirming(false)}

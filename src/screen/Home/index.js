@@ -37,7 +37,7 @@ const Home = ({navigation}) => {
         <ActivityIndicator
           size="large"
           color={colors.onBrand}
-          aria-label={commonWording.loading}
+          accessibilityLabel={commonWording.loading}
         />
       </View>
     );

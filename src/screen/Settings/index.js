@@ -102,7 +102,7 @@ const Settings = ({navigation}) => {
       </ScrollView>
       {isConfirming && (
         <ConfirmDialog
-          wording={settingsWording.deleteAllPopup}
+          wording={settingsWording.deleteAllDialog}
           onConfirm={handleDeleteAll}
           onClose={() => setIsConfirming(false)}
         />

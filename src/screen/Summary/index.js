@@ -64,7 +64,7 @@ const Summary = ({navigation, route}) => {
       ) : (
         <ActivityIndicator
           color={colors.brand}
-          aria-label={commonWording.loading}
+          accessibilityLabel={commonWording.loading}
           style={sharedStyles.fill}
         />
       )}

@@ -24,7 +24,11 @@ export default {
     fontWeight: '700',
     fontVariant: ['tabular-nums'],
   },
-  glance: {color: colors.text, fontSize: fontSizes.glance, fontWeight: '700'},
+  displaySmall: {
+    color: colors.text,
+    fontSize: fontSizes.displaySmall,
+    fontWeight: '700',
+  },
   strong: {fontWeight: '700'},
   link: {color: colors.brand, fontWeight: '600'},
   muted: {color: colors.textMuted},

@@ -27,7 +27,7 @@ export const fontSizes = {
   subtitle: 18,
   title: 20,
   headline: 24,
-  glance: 40,
+  displaySmall: 40,
   display: 72,
 };
 

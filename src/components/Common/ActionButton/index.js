@@ -20,13 +20,19 @@ const VARIANTS = {
 };
 
 /** Grows to share a sharedStyles.buttonRow, which wraps when text is large. */
-const ActionButton = ({title, variant = 'primary', isDisabled, onPress}) => {
+const ActionButton = ({
+  title,
+  variant = 'primary',
+  isDisabled,
+  minWidth,
+  onPress,
+}) => {
   const {fill, border, text} = VARIANTS[variant];
   return (
     <Button
       title={title}
       disabled={isDisabled}
-      containerStyle={styles.container}
+      containerStyle={[styles.container, {minWidth}]}
       buttonStyle={[
         styles.button,
         {backgroundColor: fill, borderColor: border},
@@ -41,7 +47,7 @@ const ActionButton = ({title, variant = 'primary', isDisabled, onPress}) => {
 const styles = StyleSheet.create({
   container: {flexGrow: 1, maxWidth: '100%'},
   button: {
-    minWidth: 76,
+    minWidth: 56,
     minHeight: 48,
     paddingVertical: spacing.xs,
     paddingHorizontal: spacing.sm,

@@ -6,6 +6,9 @@ import commonWording from '../../../variables/wording/common';
 import ActionButton from '../ActionButton';
 import Notice from '../Notice';
 
+// Makes the two buttons equal, unless a title needs more room.
+const BUTTON_MIN_WIDTH = '47%';
+
 /**
  * Asks before a destructive action. `wording` is {title, message, failure}. The
  * dialog closes when `onConfirm` resolves, and shows the failure if it rejects.
@@ -28,12 +31,18 @@ const ConfirmDialog = ({
     }
   };
 
+  const handleBackButton = () => {
+    if (status !== 'pending') {
+      onClose();
+    }
+  };
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       aria-label={wording.title}
-      onRequestClose={onClose}
+      onRequestClose={handleBackButton}
     >
       <View style={[sharedStyles.centered, styles.scrim]}>
         <View style={styles.dialog}>
@@ -56,11 +65,13 @@ const ConfirmDialog = ({
             <ActionButton
               title={commonWording.cancel}
               variant="secondary"
+              minWidth={BUTTON_MIN_WIDTH}
               isDisabled={status === 'pending'}
               onPress={onClose}
             />
             <ActionButton
               title={confirmTitle}
+              minWidth={BUTTON_MIN_WIDTH}
               isDisabled={status === 'pending'}
               onPress={handleConfirm}
             />

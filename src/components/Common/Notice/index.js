@@ -1,6 +1,7 @@
-import {StyleSheet, Text, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import sharedStyles from '../../../assets/styles';
 import {colors, radii, spacing} from '../../../assets/styles/variables';
+import AnnouncedText from '../AnnouncedText';
 import Icon from '../Icon';
 
 /** An inline message. Children are its ActionButtons. */
@@ -8,13 +9,12 @@ const Notice = ({iconName = 'alert-circle', message, children}) => (
   <View style={styles.notice}>
     <View style={sharedStyles.row}>
       <Icon name={iconName} color={colors.brandDark} />
-      <Text
+      <AnnouncedText
         role="alert"
-        aria-live="polite"
         style={[sharedStyles.body, sharedStyles.fill]}
       >
         {message}
-      </Text>
+      </AnnouncedText>
     </View>
     {children && <View style={sharedStyles.buttonRow}>{children}</View>}
   </View>

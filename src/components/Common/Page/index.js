@@ -4,7 +4,10 @@ import sharedStyles from '../../../assets/styles';
 import {colors, spacing} from '../../../assets/styles/variables';
 import ScreenHeader from '../ScreenHeader';
 
-/** An inner screen: a header, the content, and `actions` pinned at the bottom. */
+/**
+ * An inner screen: a header, the content, and `actions` pinned at the bottom.
+ * The content is focusable, so that a hardware keyboard can scroll it.
+ */
 const Page = ({title, actions, isScrollable = true, children}) => (
   <SafeAreaView style={styles.page}>
     <ScreenHeader title={title} />

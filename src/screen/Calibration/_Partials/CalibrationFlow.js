@@ -8,7 +8,7 @@ import promptWording from '../../../variables/wording/prompt';
 import CalibrationProgress from './CalibrationProgress';
 
 const FAILURE_MESSAGES = {
-  camera: commonWording.camera.stopped,
+  ...commonWording.camera.poseError,
   visibility: calibrationWording.failure,
 };
 

@@ -6,6 +6,7 @@ import {
   spacing,
 } from '../../../assets/styles/variables';
 import CameraPreview from '../../../components/CameraPreview';
+import AnnouncedText from '../../../components/Common/AnnouncedText';
 import Icon from '../../../components/Common/Icon';
 import ProgressRing from '../../../components/Common/ProgressRing';
 import useCalibrationRun from '../../../hook/useCalibrationRun';
@@ -78,12 +79,11 @@ const CalibrationProgress = ({onSuccess, onFailure}) => {
         </ProgressRing>
       </View>
       <View style={[sharedStyles.centered, sharedStyles.stack]}>
-        <Text
-          aria-live="polite"
+        <AnnouncedText
           style={[sharedStyles.title, sharedStyles.centeredText, styles.hint]}
         >
           {commonWording.invalidReason[invalidReason]}
-        </Text>
+        </AnnouncedText>
         <CameraPreview style={styles.preview} />
       </View>
     </View>

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {spacing} from '../../../assets/styles/variables';
 import ActionButton from '../../../components/Common/ActionButton';
@@ -23,9 +23,13 @@ import RunningScore from './RunningScore';
 import StandUpCard from './StandUpCard';
 import StatusPanel from './StatusPanel';
 
+// Fits both titles, so that toggling never moves the other buttons.
+const TOGGLE_MIN_WIDTH = 88;
+
 const LiveSession = () => {
   const navigation = useNavigation();
   const dispatch = useDispatch();
+  const {fontScale} = useWindowDimensions();
   const isRunning = useSelector(selectIsCameraRequired);
 
   useLiveSession((sessionId) =>
@@ -46,6 +50,7 @@ const LiveSession = () => {
     <>
       <ActionButton
         title={isRunning ? liveWording.pause : commonWording.resume}
+        minWidth={TOGGLE_MIN_WIDTH * fontScale}
         onPress={handleTogglePause}
       />
       <ActionButton
@@ -63,9 +68,9 @@ const LiveSession = () => {
 
   return (
     <Page title={liveWording.title} actions={actions}>
+      <LiveNotices onRecalibrate={handleRecalibrate} />
       <StandUpCard />
       <StatusPanel />
-      <LiveNotices onRecalibrate={handleRecalibrate} />
       <View style={styles.row}>
         {AREAS.map((area) => (
           <LiveGauge key={area} area={area} />

@@ -14,7 +14,7 @@ const RunningScore = () => {
     <View accessible style={[sharedStyles.fill, sharedStyles.centered]}>
       <Text
         maxFontSizeMultiplier={MAX_GRAPHIC_FONT_SCALE}
-        style={sharedStyles.glance}
+        style={sharedStyles.displaySmall}
       >
         {score === null ? commonWording.noValue : formatPercent(score)}
       </Text>

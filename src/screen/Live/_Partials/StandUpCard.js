@@ -1,8 +1,9 @@
-import {StyleSheet, Text, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import sharedStyles from '../../../assets/styles';
 import {MAX_GRAPHIC_FONT_SCALE, colors} from '../../../assets/styles/variables';
 import ActionButton from '../../../components/Common/ActionButton';
+import AnnouncedText from '../../../components/Common/AnnouncedText';
 import {SNOOZE_MINUTES} from '../../../posture/standUp';
 import {selectIsStandUpCardVisible} from '../../../store/session/liveSelectors';
 import {completeStandUp, snoozeStandUp} from '../../../store/session/thunks';
@@ -19,17 +20,17 @@ const StandUpCard = () => {
   }
   return (
     <View style={[sharedStyles.panel, styles.card]}>
-      <Text
+      <AnnouncedText
         role="alert"
         maxFontSizeMultiplier={MAX_GRAPHIC_FONT_SCALE}
         style={[
-          sharedStyles.glance,
+          sharedStyles.displaySmall,
           sharedStyles.onBrand,
           sharedStyles.centeredText,
         ]}
       >
         {promptWording.standUp}
-      </Text>
+      </AnnouncedText>
       <View style={sharedStyles.buttonRow}>
         <ActionButton
           title={liveWording.getSnooze(SNOOZE_MINUTES)}

@@ -1,4 +1,4 @@
-import {StyleSheet, Text, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import sharedStyles from '../../../assets/styles';
 import {
@@ -7,6 +7,7 @@ import {
   radii,
   spacing,
 } from '../../../assets/styles/variables';
+import AnnouncedText from '../../../components/Common/AnnouncedText';
 import Icon from '../../../components/Common/Icon';
 import {selectLiveStatus} from '../../../store/session/liveSelectors';
 import liveWording from '../../../variables/wording/live';
@@ -27,14 +28,13 @@ const StatusChip = () => {
         name={STATUS_ICONS[status]}
         color={status === 'monitoring' ? colors.brand : colors.textMuted}
       />
-      <Text
+      <AnnouncedText
         role="status"
-        aria-live="polite"
         maxFontSizeMultiplier={MAX_GRAPHIC_FONT_SCALE}
         style={[sharedStyles.title, sharedStyles.shrink]}
       >
         {liveWording.status[status]}
-      </Text>
+      </AnnouncedText>
     </View>
   );
 };

@@ -5,6 +5,7 @@ import {
   MAX_GRAPHIC_FONT_SCALE,
   spacing,
 } from '../../../assets/styles/variables';
+import AnnouncedText from '../../../components/Common/AnnouncedText';
 import {
   selectInvalidReason,
   selectPromptedAreas,
@@ -26,17 +27,17 @@ const StatusPanel = () => {
       {hasPrompt && <PromptBackdrop />}
       <StatusChip />
       {hasPrompt && (
-        <Text
+        <AnnouncedText
           role="alert"
           maxFontSizeMultiplier={MAX_GRAPHIC_FONT_SCALE}
           style={[
-            sharedStyles.glance,
+            sharedStyles.displaySmall,
             sharedStyles.onBrand,
             sharedStyles.centeredText,
           ]}
         >
           {promptWording.getPosturePhrase(promptedAreas)}
-        </Text>
+        </AnnouncedText>
       )}
       <SessionTimer isBelowPrompt={hasPrompt} />
       {invalidReason && !hasPrompt && (

@@ -1,6 +1,7 @@
 import Slider from '@react-native-community/slider';
 import {StyleSheet, View} from 'react-native';
 import {MIN_TOUCH_SIZE, colors} from '../../../assets/styles/variables';
+import Adjustable from '../../../components/Common/Adjustable';
 import useSetting from '../../../hook/useSetting';
 import {SETTING_RANGES} from '../../../posture/settings';
 import settingsWording from '../../../variables/wording/settings';
@@ -15,24 +16,28 @@ const SliderSetting = ({name, step = 1, formatValue}) => {
   return (
     <View>
       <SettingLabel name={name} valueText={valueText} />
-      <Slider
-        accessibilityLabel={settingsWording.label[name]}
-        accessibilityValue={{min, max, now: value, text: valueText}}
-        aria-valuemin={min}
-        aria-valuemax={max}
-        aria-valuenow={value}
-        aria-valuetext={valueText}
-        minimumValue={min}
-        maximumValue={max}
+      <Adjustable
+        label={settingsWording.label[name]}
+        min={min}
+        max={max}
         step={step}
         value={value}
-        tapToSeek
-        minimumTrackTintColor={colors.brand}
-        maximumTrackTintColor={colors.brandPale}
-        thumbTintColor={colors.brand}
-        style={styles.slider}
-        onValueChange={(nextValue) => setValue(Math.round(nextValue))}
-      />
+        valueText={valueText}
+        onChange={setValue}
+      >
+        <Slider
+          minimumValue={min}
+          maximumValue={max}
+          step={step}
+          value={value}
+          tapToSeek
+          minimumTrackTintColor={colors.brand}
+          maximumTrackTintColor={colors.brandPale}
+          thumbTintColor={colors.brand}
+          style={styles.slider}
+          onValueChange={(nextValue) => setValue(Math.round(nextValue))}
+        />
+      </Adjustable>
     </View>
   );
 };

@@ -1,6 +1,7 @@
 import {StyleSheet, Text, View} from 'react-native';
 import sharedStyles from '../../../assets/styles';
 import {colors, spacing} from '../../../assets/styles/variables';
+import AnnouncedText from '../../../components/Common/AnnouncedText';
 import Icon from '../../../components/Common/Icon';
 import {LANDMARK_NAMES} from '../../../posture/constants';
 import {getInvalidReason, isLandmarkVisible} from '../../../posture/reading';
@@ -45,12 +46,11 @@ const LandmarkChecks = ({reading}) => (
         />
       ))}
     </View>
-    <Text
-      aria-live="polite"
+    <AnnouncedText
       style={[sharedStyles.title, sharedStyles.centeredText, styles.hint]}
     >
       {getHint(reading)}
-    </Text>
+    </AnnouncedText>
   </View>
 );
 

@@ -15,7 +15,7 @@ import Silhouette from './Silhouette';
 const Positioning = ({onContinue}) => {
   const [reading, setReading] = useState(null);
   const [side, setSide] = useState('left');
-  const [hasCameraError, setHasCameraError] = useState(false);
+  const [errorCode, setErrorCode] = useState(null);
 
   const handleReading = (nextReading) => {
     setReading(nextReading);
@@ -25,9 +25,9 @@ const Positioning = ({onContinue}) => {
   };
 
   usePoseReadings({
-    isEnabled: !hasCameraError,
+    isEnabled: !errorCode,
     onReading: handleReading,
-    onError: () => setHasCameraError(true),
+    onError: ({code}) => setErrorCode(code),
   });
 
   return (
@@ -45,11 +45,14 @@ const Positioning = ({onContinue}) => {
           <Silhouette side={side} />
         </CameraPreview>
       </View>
-      {hasCameraError ? (
-        <Notice iconName="camera-off" message={commonWording.camera.stopped}>
+      {errorCode ? (
+        <Notice
+          iconName="camera-off"
+          message={commonWording.camera.poseError[errorCode]}
+        >
           <ActionButton
             title={commonWording.retry}
-            onPress={() => setHasCameraError(false)}
+            onPress={() => setErrorCode(null)}
           />
         </Notice>
       ) : (

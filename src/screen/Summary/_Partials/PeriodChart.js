@@ -1,10 +1,10 @@
-import {View} from 'react-native';
 import BarChart from '../../../components/BarChart';
+import Adjustable from '../../../components/Common/Adjustable';
 import useDateContext from '../../../hook/useDateContext';
 import {formatSpokenDuration} from '../../../utils/duration';
 import summaryWording from '../../../variables/wording/summary';
 
-const STEP_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
+const {chart: wording} = summaryWording;
 
 /** A selectable chart of periods, which screen readers step through. */
 const PeriodChart = ({
@@ -16,34 +16,21 @@ const PeriodChart = ({
 }) => {
   const {is24Hour} = useDateContext();
   const selectedPeriod = periods[selectedIndex];
+  const valueText = selectedPeriod
+    ? wording.getPeriod(selectedPeriod, is24Hour, formatSpokenDuration)
+    : wording.noSelection;
 
-  const handleAccessibilityAction = ({nativeEvent: {actionName}}) => {
-    const step = actionName === 'increment' ? 1 : -1;
-    const index = selectedPeriod ? selectedIndex + step : 0;
-    if (periods[index]) {
-      onSelect(index);
-    }
-  };
-
+  // Periods are numbered from 1; 0 is no selection.
   return (
-    <View
-      accessible
-      accessibilityRole="adjustable"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={periods.length}
-      aria-valuenow={selectedPeriod ? selectedIndex + 1 : 0}
-      aria-valuetext={
-        selectedPeriod
-          ? summaryWording.chart.getPeriod(
-              selectedPeriod,
-              is24Hour,
-              formatSpokenDuration,
-            )
-          : summaryWording.chart.noSelection
+    <Adjustable
+      label={label}
+      min={0}
+      max={periods.length}
+      value={selectedPeriod ? selectedIndex + 1 : 0}
+      valueText={valueText}
+      onChange={(periodNumber) =>
+        onSelect(periodNumber > 0 ? periodNumber - 1 : null)
       }
-      accessibilityActions={STEP_ACTIONS}
-      onAccessibilityAction={handleAccessibilityAction}
     >
       <BarChart
         percents={periods.map(({percent}) => percent)}
@@ -51,7 +38,7 @@ const PeriodChart = ({
         onSelect={onSelect}
         {...barChartProps}
       />
-    </View>
+    </Adjustable>
   );
 };
 
