@@ -1,11 +1,17 @@
 /** The input and output formats of BlazePose's person detector. */
 import {getBodyCrop, getFrameCrop, mapToFrame} from './crop';
+import {getDistance} from './geometry';
 import {createModelInput} from './modelInput';
 
 const INPUT_SIZE_PX = 224;
 const VALUES_PER_ANCHOR = 12;
+const FACE_OFFSET = 0;
+const FACE_SIZE_OFFSET = 2;
 const HIPS_OFFSET = 4;
 const TOP_OFFSET = 6;
+
+// A face in profile in a dim room can score this low.
+const MIN_CANDIDATE_SCORE = 0.2;
 
 export const createDetectorInput = () => {
   'worklet';
@@ -30,28 +36,52 @@ const getAnchorCenter = (anchorIndex) => {
   };
 };
 
-/** Returns the best detection: its score logit and its body crop. */
-export const decodeDetection = (outputs, frame) => {
+const decodeAnchor = (outputs, anchorIndex, frameCrop) => {
   'worklet';
-  const regressors = outputs[0];
+  const values = outputs[0].subarray(anchorIndex * VALUES_PER_ANCHOR);
+  const anchor = getAnchorCenter(anchorIndex);
+  const decodePoint = (offset) =>
+    mapToFrame(
+      frameCrop,
+      (anchor.x + values[offset]) / INPUT_SIZE_PX,
+      (anchor.y + values[offset + 1]) / INPUT_SIZE_PX,
+    );
+  return {
+    score: 1 / (1 + Math.exp(-outputs[1][anchorIndex])),
+    face: decodePoint(FACE_OFFSET),
+    faceSizePx: (values[FACE_SIZE_OFFSET] * frameCrop.axisX) / INPUT_SIZE_PX,
+    crop: getBodyCrop(decodePoint(HIPS_OFFSET), decodePoint(TOP_OFFSET), false),
+  };
+};
+
+/** Whether `point` lies on the head of the person in `detection`. */
+export const isOnHead = (detection, point) => {
+  'worklet';
+  return getDistance(detection.face, point) < detection.faceSizePx;
+};
+
+/**
+ * Returns one {score, face, faceSizePx, crop} for each possible person, in frame
+ * pixels, highest score first.
+ */
+export const decodeDetections = (outputs, frame) => {
+  'worklet';
   const logits = outputs[1];
-  let bestIndex = 0;
-  for (let index = 1; index < logits.length; index++) {
-    if (logits[index] > logits[bestIndex]) {
-      bestIndex = index;
+  const anchorCount = logits.length;
+  const minLogit = Math.log(MIN_CANDIDATE_SCORE / (1 - MIN_CANDIDATE_SCORE));
+  const candidates = [];
+  for (let anchorIndex = 0; anchorIndex < anchorCount; anchorIndex++) {
+    if (logits[anchorIndex] >= minLogit) {
+      candidates.push(decodeAnchor(outputs, anchorIndex, getFrameCrop(frame)));
     }
   }
-  const anchor = getAnchorCenter(bestIndex);
-  const decodePoint = (offset) => {
-    const index = bestIndex * VALUES_PER_ANCHOR + offset;
-    return mapToFrame(
-      getFrameCrop(frame),
-      (anchor.x + regressors[index]) / INPUT_SIZE_PX,
-      (anchor.y + regressors[index + 1]) / INPUT_SIZE_PX,
-    );
-  };
-  return {
-    logit: logits[bestIndex],
-    crop: getBodyCrop(decodePoint(HIPS_OFFSET), decodePoint(TOP_OFFSET)),
-  };
+  candidates.sort((a, b) => b.score - a.score);
+
+  const detections = [];
+  candidates.forEach((candidate) => {
+    if (!detections.some((detection) => isOnHead(detection, candidate.face))) {
+      detections.push(candidate);
+    }
+  });
+  return detections;
 };

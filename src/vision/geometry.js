@@ -19,3 +19,8 @@ export const getTiltDeg = (from, to) => {
   'worklet';
   return (Math.atan2(to.x - from.x, from.y - to.y) * 180) / Math.PI;
 };
+
+export const clampValue = (value, min, max) => {
+  'worklet';
+  return Math.max(min, Math.min(max, value));
+};

@@ -1,53 +1,85 @@
-/** Turns a decoded pose into a PoseReading. */
-import {getDistance, getTiltDeg, interpolatePoint} from './geometry';
+/** Turns a pose into a PoseReading, and decides what makes it invalid. */
+import {getDistance, getTiltDeg} from './geometry';
 
 const MAX_SHOULDER_SPREAD_IN_TORSOS = 0.6;
-const MAX_STANDING_THIGH_TILT_DEG = 26;
+const MAX_STANDING_THIGH_TILT_DEG = 30;
+// The model often guesses that legs under a desk hang straight down, so only a
+// knee that also shows in its heat map counts.
+const MIN_STANDING_KNEE_CONFIDENCE = 0.7;
+const MIN_STANDING_KNEE_PEAK = 0.45;
+const MIN_SEATED_THIGH_TILT_DEG = 45;
+const MIN_SIDEWAYS_TORSO_TILT_DEG = 65;
+const MIN_INVERTED_TORSO_TILT_DEG = 120;
 
-export const createNobodyReading = (timestamp) => {
+const toLandmark = ({x, y, visibility}, {width, height}) => {
   'worklet';
-  const hidden = {x: 0, y: 0, confidence: 0};
+  const longerSidePx = Math.max(width, height);
+  const isInFrame = x >= 0 && x < width && y >= 0 && y < height;
   return {
-    timestamp,
-    landmarks: {ear: hidden, shoulder: hidden, hip: hidden},
-    side: 'right',
-    invalidReason: 'nobody',
+    x: x / longerSidePx,
+    y: y / longerSidePx,
+    confidence: isInFrame ? visibility : 0,
   };
 };
 
+/** A deep lean also lays the torso flat, but leaves the thigh horizontal. */
+const isPhoneSideways = (torsoTiltDeg, thighTiltDeg) => {
+  'worklet';
+  const isThighHorizontal =
+    thighTiltDeg > MIN_SEATED_THIGH_TILT_DEG &&
+    thighTiltDeg < 180 - MIN_SEATED_THIGH_TILT_DEG;
+  return (
+    torsoTiltDeg >
+    (isThighHorizontal
+      ? MIN_INVERTED_TORSO_TILT_DEG
+      : MIN_SIDEWAYS_TORSO_TILT_DEG)
+  );
+};
+
+const findInvalidReason = (pose, frame) => {
+  'worklet';
+  const {shoulder, hip, knee, shoulderSpreadPx} = pose;
+  const torsoTiltDeg = Math.abs(getTiltDeg(hip, shoulder));
+  const thighTiltDeg = Math.abs(getTiltDeg(knee, hip));
+  if (isPhoneSideways(torsoTiltDeg, thighTiltDeg)) {
+    return 'phone_sideways';
+  }
+  if (
+    thighTiltDeg < MAX_STANDING_THIGH_TILT_DEG &&
+    knee.peak >= MIN_STANDING_KNEE_PEAK &&
+    toLandmark(knee, frame).confidence >= MIN_STANDING_KNEE_CONFIDENCE
+  ) {
+    return 'standing';
+  }
+  const spreadInTorsos = shoulderSpreadPx / getDistance(hip, shoulder);
+  return spreadInTorsos > MAX_SHOULDER_SPREAD_IN_TORSOS ? 'not_side_on' : null;
+};
+
+export const isSeatedPose = (pose, frame) => {
+  'worklet';
+  return findInvalidReason(pose, frame) === null;
+};
+
+/** Returns the PoseReading of `pose`, which is null when nobody is in view. */
 export const createReading = (pose, frame) => {
   'worklet';
-  const {left, right} = pose;
-  const side = right.shoulder.depth < left.shoulder.depth ? 'right' : 'left';
-  const longerSidePx = Math.max(frame.width, frame.height);
-  const mergeSides = (name) => {
-    const {x, y} = interpolatePoint(left[name], right[name], 0.5);
-    const isInFrame = x >= 0 && x < frame.width && y >= 0 && y < frame.height;
+  if (pose === null) {
+    const hidden = {x: 0, y: 0, confidence: 0};
     return {
-      x: x / longerSidePx,
-      y: y / longerSidePx,
-      confidence: isInFrame ? pose[side][name].visibility : 0,
+      timestamp: frame.timestampMs,
+      landmarks: {ear: hidden, shoulder: hidden, hip: hidden},
+      side: 'right',
+      invalidReason: 'nobody',
     };
-  };
-  const shoulder = mergeSides('shoulder');
-  const hip = mergeSides('hip');
-  const knee = mergeSides('knee');
-  let invalidReason = null;
-  if (
-    knee.confidence >= 0.5 &&
-    Math.abs(getTiltDeg(knee, hip)) < MAX_STANDING_THIGH_TILT_DEG
-  ) {
-    invalidReason = 'standing';
-  } else if (
-    getDistance(left.shoulder, right.shoulder) / longerSidePx >
-    MAX_SHOULDER_SPREAD_IN_TORSOS * getDistance(hip, shoulder)
-  ) {
-    invalidReason = 'not_side_on';
   }
   return {
     timestamp: frame.timestampMs,
-    landmarks: {ear: mergeSides('ear'), shoulder, hip},
-    side,
-    invalidReason,
+    landmarks: {
+      ear: toLandmark(pose.ear, frame),
+      shoulder: toLandmark(pose.shoulder, frame),
+      hip: toLandmark(pose.hip, frame),
+    },
+    side: pose.side,
+    invalidReason: findInvalidReason(pose, frame),
   };
 };

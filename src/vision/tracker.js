@@ -1,8 +1,11 @@
-import {getFrameCrop} from './crop';
-import {createDetectorInput, decodeDetection} from './detectorModel';
-import {createLandmarkInput, decodePose} from './landmarkModel';
-import {sampleCrop} from './modelInput';
-import {createNobodyReading, createReading} from './reading';
+/** Follows one user through a camera stream. index.js describes the protocol. */
+import {beginAnalysis, continueAnalysis} from './analysis';
+import {createDetectorInput} from './detectorModel';
+import {smoothHip} from './hip';
+import {createLandmarkInput} from './landmarkModel';
+import {createReading} from './reading';
+import {createScheduler, isAnalysisDue, recordAnalysis} from './scheduler';
+import {updateUserRadius} from './subject';
 
 /** Returns the mutable state and the reusable buffers for one camera stream. */
 export const createPoseTracker = () => {
@@ -10,47 +13,69 @@ export const createPoseTracker = () => {
   return {
     detectorInput: createDetectorInput(),
     landmarkInput: createLandmarkInput(),
-    frame: null,
-    pendingModel: null,
-    crop: null,
+    scheduler: createScheduler(),
+    // {width, height, timestampMs} of the last finished frame.
+    previousFrame: null,
+    // The last analysis's result, and the same with a smoothed hip.
+    pose: null,
+    steadyPose: null,
+    userRadiusPx: 0,
+    detectedAtMs: -Infinity,
+    detectorMissCount: 0,
+    // The analysis in progress; null between frames.
+    analysis: null,
   };
 };
 
-const requestModel = (tracker) => {
+const finishFrame = (tracker, frame) => {
   'worklet';
-  const {frame, crop} = tracker;
-  tracker.pendingModel = crop === null ? 'detector' : 'landmark';
-  const input =
-    crop === null
-      ? sampleCrop(tracker.detectorInput, frame, getFrameCrop(frame))
-      : sampleCrop(tracker.landmarkInput, frame, crop);
-  return {model: tracker.pendingModel, input};
+  const {width, height, timestampMs} = frame;
+  const {pose, steadyPose, previousFrame} = tracker;
+  const elapsedMs = timestampMs - (previousFrame ?? frame).timestampMs;
+  tracker.previousFrame = {width, height, timestampMs};
+  tracker.steadyPose =
+    pose && steadyPose ? smoothHip(pose, steadyPose.hip, elapsedMs) : pose;
+
+  const reading = createReading(tracker.steadyPose, frame);
+  if (reading.invalidReason === null) {
+    tracker.userRadiusPx = updateUserRadius(
+      tracker.userRadiusPx,
+      pose,
+      elapsedMs,
+    );
+  }
+  return {model: null, reading};
 };
 
-/** Starts the analysis of `frame` and returns its first step. */
+const isSameStream = (previousFrame, frame) => {
+  'worklet';
+  return (
+    frame.width === previousFrame.width &&
+    frame.height === previousFrame.height &&
+    frame.timestampMs >= previousFrame.timestampMs
+  );
+};
+
+/** Starts on `frame` and returns the first step. */
 export const beginFrame = (tracker, frame) => {
   'worklet';
-  tracker.frame = frame;
-  return requestModel(tracker);
+  if (tracker.previousFrame && !isSameStream(tracker.previousFrame, frame)) {
+    Object.assign(tracker, createPoseTracker());
+  }
+  return frame.canSkip && !isAnalysisDue(tracker.scheduler, frame)
+    ? finishFrame(tracker, frame)
+    : beginAnalysis(tracker, frame);
 };
 
 /** Takes the outputs of the last step's model and returns the next step. */
 export const continueFrame = (tracker, outputs) => {
   'worklet';
-  const {frame} = tracker;
-  if (tracker.pendingModel === 'detector') {
-    const detection = decodeDetection(outputs, frame);
-    if (detection.logit >= 0) {
-      tracker.crop = detection.crop;
-      return requestModel(tracker);
-    }
-  } else {
-    const pose = decodePose(outputs, tracker.crop);
-    if (pose.score >= 0.5) {
-      tracker.crop = pose.nextCrop;
-      return {model: null, reading: createReading(pose, frame)};
-    }
+  const step = continueAnalysis(tracker, outputs);
+  if (step !== null) {
+    return step;
   }
-  tracker.crop = null;
-  return {model: null, reading: createNobodyReading(frame.timestampMs)};
+  const {frame} = tracker.analysis;
+  tracker.analysis = null;
+  recordAnalysis(tracker.scheduler, frame, tracker.pose);
+  return finishFrame(tracker, frame);
 };
