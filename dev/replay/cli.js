@@ -1,0 +1,2 @@
+require('@babel/register');
+require('./main').runReplay(process.argv.slice(2));
