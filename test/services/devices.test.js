@@ -31,7 +31,7 @@ const METHODS_BY_DEVICE = {
   keepAwake: ['setEnabled'],
   poseSource: ['loadModels', 'start', 'stop', 'CameraView'],
   speech: ['speakText'],
-  storage: ['getItem', 'setItem', 'removeItem', 'getAllKeys', 'multiRemove'],
+  storage: ['getItem', 'setItem', 'getAllKeys', 'multiRemove'],
   tone: ['playCue'],
 };
 
