@@ -28,7 +28,7 @@ const TONES = {
     durationSec: 1.3,
   },
   // One short, high note.
-  'calibration.wav': {
+  'status.wav': {
     frequenciesHz: [880],
     noteIntervalSec: 0,
     decaySec: 0.08,

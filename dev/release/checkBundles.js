@@ -17,7 +17,7 @@ const HERMESC_DIRECTORY_BY_OS = {
 const REQUIRED_ASSETS = [
   'node_modules/@mediapipe/pose/pose_solution_packed_assets.data',
   'node_modules/@mediapipe/pose/pose_landmark_full.tflite',
-  'src/assets/sounds/calibration.wav',
+  'src/assets/sounds/status.wav',
   'src/assets/sounds/posture.wav',
   'src/assets/sounds/stand_up.wav',
 ];

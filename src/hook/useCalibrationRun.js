@@ -37,7 +37,7 @@ const useCalibrationRun = ({onSuccess, onFailure}) => {
     }
   }, [clock, isScreenActive]);
 
-  const playCue = (phrase) => dispatch(deliverPrompt(CUE.calibration, phrase));
+  const playCue = (phrase) => dispatch(deliverPrompt(CUE.status, phrase));
 
   const finishRun = (finishedRun) => {
     const measurement = getCalibrationResult(finishedRun);

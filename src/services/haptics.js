@@ -15,7 +15,7 @@ const createPulses = (pulseCount, durationMs) =>
 const PATTERN_BY_CUE = {
   [CUE.posture]: createPulses(2, 400),
   [CUE.standUp]: createPulses(3, 800),
-  [CUE.calibration]: createPulses(1, 400),
+  [CUE.status]: createPulses(1, 400),
 };
 
 export const haptics = {

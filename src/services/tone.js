@@ -1,6 +1,6 @@
 import {Image, Platform} from 'react-native';
 import Sound from 'react-native-sound';
-import calibrationAsset from '../assets/sounds/calibration.wav';
+import statusAsset from '../assets/sounds/status.wav';
 import postureAsset from '../assets/sounds/posture.wav';
 import standUpAsset from '../assets/sounds/stand_up.wav';
 import {CUE} from '../variables/devices';
@@ -8,7 +8,7 @@ import {CUE} from '../variables/devices';
 const ASSET_BY_CUE = {
   [CUE.posture]: postureAsset,
   [CUE.standUp]: standUpAsset,
-  [CUE.calibration]: calibrationAsset,
+  [CUE.status]: statusAsset,
 };
 
 const loadSound = (uri) =>

@@ -2,7 +2,8 @@
 export const CUE = {
   posture: 'posture',
   standUp: 'standUp',
-  calibration: 'calibration',
+  // Calibration has started or ended, or the camera has stopped.
+  status: 'status',
 };
 
 /** Values of `error.code` passed to the PoseSource error callback. */

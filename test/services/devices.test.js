@@ -3,7 +3,7 @@ import {AppRegistry} from 'react-native';
 import {name as appName} from '../../app.json';
 
 jest.mock('../../App', () => 'App');
-jest.mock('../../src/assets/sounds/calibration.wav', () => 3);
+jest.mock('../../src/assets/sounds/status.wav', () => 3);
 jest.mock('../../src/assets/sounds/posture.wav', () => 4);
 jest.mock('../../src/assets/sounds/stand_up.wav', () => 5);
 jest.mock('@react-native-async-storage/async-storage', () =>

@@ -2,7 +2,7 @@ import {CUE} from '../../src/variables/devices';
 import {EVENT_EMITTER_METHODS, loadService} from './support/loadService';
 
 // Each asset's id is its base name.
-jest.mock('../../src/assets/sounds/calibration.wav', () => 'calibration');
+jest.mock('../../src/assets/sounds/status.wav', () => 'status');
 jest.mock('../../src/assets/sounds/posture.wav', () => 'posture');
 jest.mock('../../src/assets/sounds/stand_up.wav', () => 'stand_up');
 
@@ -37,7 +37,7 @@ describe.each([
   test.each([
     [CUE.posture, 'posture'],
     [CUE.standUp, 'stand_up'],
-    [CUE.calibration, 'calibration'],
+    [CUE.status, 'status'],
   ])('the %s cue plays %s.wav', async (cue, name) => {
     const {tone, player} = loadTone(platform);
 

@@ -1,4 +1,4 @@
-import calibrationUrl from '../../../src/assets/sounds/calibration.wav';
+import statusUrl from '../../../src/assets/sounds/status.wav';
 import postureUrl from '../../../src/assets/sounds/posture.wav';
 import standUpUrl from '../../../src/assets/sounds/stand_up.wav';
 import {CUE} from '../../../src/variables/devices';
@@ -7,7 +7,7 @@ import {updateControls} from '../controls';
 const TONE_URLS = {
   [CUE.posture]: postureUrl,
   [CUE.standUp]: standUpUrl,
-  [CUE.calibration]: calibrationUrl,
+  [CUE.status]: statusUrl,
 };
 
 export const tone = {

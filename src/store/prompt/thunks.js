@@ -31,6 +31,6 @@ export const deliverOutcome = ({type, areas}) => {
     case 'standUp':
       return deliverPrompt(CUE.standUp, promptWording.standUp);
     case 'cameraFault':
-      return deliverPrompt(CUE.calibration, promptWording.monitoringStopped);
+      return deliverPrompt(CUE.status, promptWording.monitoringStopped);
   }
 };
