@@ -5,6 +5,7 @@
 import {getCropDifference, getFrameCrop} from './crop';
 import {decodeDetections} from './detectorModel';
 import {createToneCurve} from './exposure';
+import {clampValue} from './geometry';
 import {getTrackingCrop} from './hip';
 import {decodeSkeleton} from './landmarkModel';
 import {sampleCrop} from './modelInput';
@@ -20,8 +21,8 @@ import {
 } from './subject';
 
 // How often the detector looks for a better subject than the tracked one.
-const SEATED_DETECTION_INTERVAL_MS = 15000;
-const UNSEATED_DETECTION_INTERVAL_MS = 1000;
+const MAX_DETECTION_INTERVAL_MS = 15000;
+const MIN_DETECTION_INTERVAL_MS = 1000;
 const MAX_DETECTOR_MISS_COUNT = 2;
 
 // Landmarks are biased towards the crop that they came from, so the model runs
@@ -94,23 +95,32 @@ const handleCandidatePose = (tracker, pose) => {
   }
   tracker.pose = pose;
   tracker.steadyPose = null;
+  tracker.acquiredAtMs = frame.timestampMs;
   tracker.detectorMissCount = 0;
   return null;
 };
 
+/** A new subject is checked often, since the user may not have sat down yet. */
+const isDetectionDue = ({analysis, pose, acquiredAtMs, detectedAtMs}) => {
+  'worklet';
+  const {frame} = analysis;
+  const trackedMs = isSeatedPose(pose, frame) ? detectedAtMs - acquiredAtMs : 0;
+  const intervalMs = clampValue(
+    trackedMs,
+    MIN_DETECTION_INTERVAL_MS,
+    MAX_DETECTION_INTERVAL_MS,
+  );
+  return frame.timestampMs - detectedAtMs >= intervalMs;
+};
+
 const handleTrackedPose = (tracker, pose) => {
   'worklet';
-  const {frame} = tracker.analysis;
   tracker.pose = pose;
   if (pose === null || !hasDistinctHead(pose)) {
     return requestDetections(tracker);
   }
   tracker.detectorMissCount = 0;
-  const intervalMs = isSeatedPose(pose, frame)
-    ? SEATED_DETECTION_INTERVAL_MS
-    : UNSEATED_DETECTION_INTERVAL_MS;
-  const isDetectionDue = frame.timestampMs - tracker.detectedAtMs >= intervalMs;
-  return isDetectionDue ? requestDetections(tracker) : null;
+  return isDetectionDue(tracker) ? requestDetections(tracker) : null;
 };
 
 const handleLandmarks = (tracker, outputs) => {

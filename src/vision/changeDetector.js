@@ -15,7 +15,6 @@ export const createChangeDetector = () => {
   return {
     region: null,
     referenceCells: new Float32Array(THUMBNAIL_CELL_COUNT),
-    referenceMean: 0,
     cellThreshold: 0,
     cells: new Float32Array(THUMBNAIL_CELL_COUNT),
     activities: new Float32Array(THUMBNAIL_CELL_COUNT),
@@ -33,11 +32,25 @@ export const setReference = (detector, frame, region) => {
   }
   const contrast = deviationSum / THUMBNAIL_CELL_COUNT;
   detector.region = region;
-  detector.referenceMean = mean;
   detector.cellThreshold = Math.max(
     MIN_CELL_THRESHOLD,
     CELL_THRESHOLD_IN_CONTRASTS * contrast,
   );
+};
+
+/** Returns the factor that gives the stable cells their reference brightness. */
+const estimateGain = ({referenceCells, cells, activities}) => {
+  'worklet';
+  // One level a cell keeps the ratio finite in a black frame.
+  let referenceSum = THUMBNAIL_CELL_COUNT;
+  let sum = THUMBNAIL_CELL_COUNT;
+  for (let index = 0; index < THUMBNAIL_CELL_COUNT; index++) {
+    if (activities[index] <= MAX_STABLE_CELL_ACTIVITY) {
+      referenceSum += referenceCells[index];
+      sum += cells[index];
+    }
+  }
+  return referenceSum / sum;
 };
 
 /**
@@ -48,8 +61,8 @@ export const setReference = (detector, frame, region) => {
 export const measureChange = (detector, frame) => {
   'worklet';
   const {referenceCells, cells, activities, cellThreshold} = detector;
-  const mean = sampleThumbnail(cells, frame, detector.region);
-  const gain = (detector.referenceMean + 1) / (mean + 1);
+  sampleThumbnail(cells, frame, detector.region);
+  const gain = estimateGain(detector);
   let changedCount = 0;
   let stableChangedCount = 0;
   for (let index = 0; index < THUMBNAIL_CELL_COUNT; index++) {

@@ -6,14 +6,17 @@
 
 // BlazePose is trained on crops of this size, relative to the body's radius.
 const CROP_SIZE_IN_BODY_RADII = 2.5;
+// The detector expects room for a standing body around a face. Without a margin
+// it misses faces as large as a nearby sitter's, especially in a noisy frame.
+const DETECTOR_CROP_SIZE_IN_FRAMES = 1.5;
 
-/** Returns the upright crop that letterboxes the whole frame. */
+/** Returns the detector's crop: the whole frame, upright, with a margin. */
 export const getFrameCrop = (frame) => {
   'worklet';
   return {
     x: frame.width / 2,
     y: frame.height / 2,
-    axisX: Math.max(frame.width, frame.height),
+    axisX: DETECTOR_CROP_SIZE_IN_FRAMES * Math.max(frame.width, frame.height),
     axisY: 0,
     isMirrored: false,
   };

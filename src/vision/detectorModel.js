@@ -11,7 +11,7 @@ const HIPS_OFFSET = 4;
 const TOP_OFFSET = 6;
 
 // A face in profile in a dim room can score this low.
-const MIN_CANDIDATE_SCORE = 0.2;
+const MIN_CANDIDATE_SCORE = 0.3;
 
 export const createDetectorInput = () => {
   'worklet';

@@ -1,47 +1,50 @@
 /**
  * Steadies the hip, the least certain landmark: clothes, armrests and shadow
- * hide it. Nothing here remembers an earlier posture, so a new tracker gives the
- * same angles as an old one, also for a user who starts a session slouched.
+ * hide it. Nothing here remembers an earlier posture, so a new tracker converges
+ * on the same angles as an old one, also if the user starts a session slouched.
  */
 import {getBodyCrop} from './crop';
 import {clampValue, getDistance, interpolatePoint} from './geometry';
 
-// The ear's lead is its distance ahead of the shoulder. It is 0.25 neck lengths
-// at a neck angle of 15°, and the hip's error stops growing at about 40°.
-const UPRIGHT_EAR_LEAD_IN_NECKS = 0.25;
-const MAX_EXTRA_EAR_LEAD_IN_NECKS = 0.4;
-const HIP_SLIDE_PER_EAR_LEAD = 0.35;
-
+const CROP_PULL_FRACTION = 0.5;
 const SMOOTHING_TIME_CONSTANT_MS = 1000;
-// About 5° of torso angle.
+// 0.08 torso lengths at the hip are about 5° of torso angle.
+const MAX_FORWARD_PULL_IN_TORSOS = 0.08;
+// A stronger backward pull would flatten a baseline taken on the backrest.
+const MAX_BACKWARD_PULL_IN_TORSOS = 0.02;
 const MAX_LAG_IN_TORSOS = 0.08;
+// The model's hip slides back by this share of the ear's lead over the shoulder.
+const HIP_SLIDE_PER_EAR_LEAD = 0.15;
 
 /**
  * Returns the crop for the next model run on `pose`.
  *
- * The model places a hidden hip near the crop's centre, but in line with the
- * head. When the head cranes forward the hip therefore slides back, and a crop
- * centred on it would make it slide further on each run. Centring the crop ahead
- * of the hip by one run's slide cancels that drift.
+ * The model places a hidden hip near the crop's centre, so in a crop centred on
+ * the last hip its errors add up from run to run. Pulling the centre towards the
+ * point below the shoulder stops that drift: a hidden hip settles near upright,
+ * which gives no prompt, and the model still finds a visible hip where it is.
  */
-export const getTrackingCrop = ({ear, shoulder, hip, side, bodyRadiusPx}) => {
+export const getTrackingCrop = ({shoulder, hip, side, bodyRadiusPx}) => {
   'worklet';
   const forwardSign = side === 'right' ? 1 : -1;
-  const neckPx = getDistance(shoulder, ear);
-  const extraLeadPx = clampValue(
-    forwardSign * (ear.x - shoulder.x) - UPRIGHT_EAR_LEAD_IN_NECKS * neckPx,
-    0,
-    MAX_EXTRA_EAR_LEAD_IN_NECKS * neckPx,
+  const torsoPx = getDistance(hip, shoulder);
+  const forwardPullPx = clampValue(
+    CROP_PULL_FRACTION * forwardSign * (shoulder.x - hip.x),
+    -MAX_BACKWARD_PULL_IN_TORSOS * torsoPx,
+    MAX_FORWARD_PULL_IN_TORSOS * torsoPx,
   );
-  const center = {
-    x: hip.x + forwardSign * HIP_SLIDE_PER_EAR_LEAD * extraLeadPx,
-    y: hip.y,
-  };
+  const center = {x: hip.x + forwardSign * forwardPullPx, y: hip.y};
   const radiusInTorsos = bodyRadiusPx / getDistance(center, shoulder);
   const top = interpolatePoint(center, shoulder, radiusInTorsos);
   // The model reads a pose and its mirror image several degrees apart, so it is
   // always shown a body that faces right.
   return getBodyCrop(center, top, side === 'left');
+};
+
+/** Returns the hip of `pose` without the slide that a craned head causes. */
+export const correctHipSlide = ({ear, shoulder, hip}) => {
+  'worklet';
+  return {...hip, x: hip.x + HIP_SLIDE_PER_EAR_LEAD * (ear.x - shoulder.x)};
 };
 
 /**

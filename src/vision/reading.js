@@ -1,8 +1,9 @@
 /** Turns a pose into a PoseReading, and decides what makes it invalid. */
 import {getDistance, getTiltDeg} from './geometry';
+import {correctHipSlide} from './hip';
 
 const MAX_SHOULDER_SPREAD_IN_TORSOS = 0.6;
-const MAX_STANDING_THIGH_TILT_DEG = 30;
+const MAX_STANDING_THIGH_TILT_DEG = 28;
 // The model often guesses that legs under a desk hang straight down, so only a
 // knee that also shows in its heat map counts.
 const MIN_STANDING_KNEE_CONFIDENCE = 0.7;
@@ -77,7 +78,7 @@ export const createReading = (pose, frame) => {
     landmarks: {
       ear: toLandmark(pose.ear, frame),
       shoulder: toLandmark(pose.shoulder, frame),
-      hip: toLandmark(pose.hip, frame),
+      hip: toLandmark(correctHipSlide(pose), frame),
     },
     side: pose.side,
     invalidReason: findInvalidReason(pose, frame),

@@ -13,8 +13,10 @@ import {getFrameRegion} from './thumbnail';
 // The longest that a result is repeated when no change is visible.
 const UNSETTLED_REFRESH_INTERVAL_MS = 900;
 const SETTLED_REFRESH_INTERVAL_MS = 4000;
-const EMPTY_SCENE_REFRESH_INTERVAL_MS = 15000;
-const MAX_SETTLED_ANGLE_CHANGE_DEG = 4;
+const EMPTY_SCENE_REFRESH_INTERVAL_MS = 20000;
+const MAX_SETTLED_NECK_CHANGE_DEG = 4;
+// A hidden hip converges over several runs, a few degrees at a time.
+const MAX_SETTLED_TORSO_CHANGE_DEG = 1.5;
 
 // The limit on changed fraction × age of the last analysis: a change in a fifth
 // of the upper body is analyzed on the next frame, and one in 5% within 1 s.
@@ -23,6 +25,7 @@ const UPPER_BODY_MARGIN_IN_NECKS = 0.8;
 
 // Just under two frame intervals, to allow for jitter in the timestamps.
 const MIN_SEARCH_INTERVAL_MS = 400;
+const SEARCH_BACKOFF_FACTOR = 2.5;
 const MIN_SCENE_CHANGE_FRACTION = 0.01;
 const MIN_LIGHTS_ON_BRIGHTNESS_RATIO = 2;
 
@@ -50,22 +53,34 @@ const getUpperBodyRegion = ({ear, shoulder}, {width, height}) => {
 
 const isSamePosture = (pose, other) => {
   'worklet';
-  const isSameTilt = (from, to) =>
+  const isSameTilt = (from, to, toleranceDeg) =>
     Math.abs(
       getTiltDeg(pose[from], pose[to]) - getTiltDeg(other[from], other[to]),
-    ) <= MAX_SETTLED_ANGLE_CHANGE_DEG;
-  return isSameTilt('shoulder', 'ear') && isSameTilt('hip', 'shoulder');
+    ) <= toleranceDeg;
+  return (
+    isSameTilt('shoulder', 'ear', MAX_SETTLED_NECK_CHANGE_DEG) &&
+    isSameTilt('hip', 'shoulder', MAX_SETTLED_TORSO_CHANGE_DEG)
+  );
 };
 
-/** A result is repeated for long only after a second analysis has agreed. */
-const getRefreshIntervalMs = (pose, previousPose) => {
+/** A result is repeated for long only after further analyses have agreed. */
+const getRefreshIntervalMs = (scheduler, frame, pose) => {
   'worklet';
-  if (pose === null && previousPose === null) {
-    return EMPTY_SCENE_REFRESH_INTERVAL_MS;
+  if (pose) {
+    return scheduler.pose && isSamePosture(pose, scheduler.pose)
+      ? SETTLED_REFRESH_INTERVAL_MS
+      : UNSETTLED_REFRESH_INTERVAL_MS;
   }
-  return pose && previousPose && isSamePosture(pose, previousPose)
-    ? SETTLED_REFRESH_INTERVAL_MS
-    : UNSETTLED_REFRESH_INTERVAL_MS;
+  // The detector can miss a person who is there, so the search backs off
+  // gradually, and starts over whenever the scene changes.
+  const {analyzedAtMs, refreshIntervalMs} = scheduler;
+  const isUnchanged =
+    !scheduler.pose && frame.timestampMs - analyzedAtMs >= refreshIntervalMs;
+  return clampValue(
+    isUnchanged ? refreshIntervalMs * SEARCH_BACKOFF_FACTOR : 0,
+    MIN_SEARCH_INTERVAL_MS,
+    EMPTY_SCENE_REFRESH_INTERVAL_MS,
+  );
 };
 
 /** Records that the analysis of `frame` found `pose`, or null for nobody. */
@@ -78,7 +93,7 @@ export const recordAnalysis = (scheduler, frame, pose) => {
     // The activities belong to the previous pose's region.
     changeDetector.activities.fill(0);
   }
-  scheduler.refreshIntervalMs = getRefreshIntervalMs(pose, scheduler.pose);
+  scheduler.refreshIntervalMs = getRefreshIntervalMs(scheduler, frame, pose);
   scheduler.analyzedAtMs = frame.timestampMs;
   scheduler.pose = pose;
 };

@@ -6,7 +6,7 @@ import {isOnHead} from './detectorModel';
 const MIN_DISTINCT_HEAD_SCORE = 0.75;
 const MIN_HEAD_SCORE = 0.6;
 const MIN_POSE_FLAG = 0.5;
-const MIN_CONFIDENT_DETECTION_SCORE = 0.5;
+const MIN_CONFIDENT_DETECTION_SCORE = 0.7;
 
 // The user is the person nearest to the phone, and so the largest in the frame.
 const MIN_TAKEOVER_SIZE_RATIO = 1.3;

@@ -20,6 +20,7 @@ export const createPoseTracker = () => {
     pose: null,
     steadyPose: null,
     userRadiusPx: 0,
+    acquiredAtMs: -Infinity,
     detectedAtMs: -Infinity,
     detectorMissCount: 0,
     // The analysis in progress; null between frames.
