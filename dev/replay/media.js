@@ -40,7 +40,10 @@ const probeFile = (filePath) => {
   if (!statSync(filePath, {throwIfNoEntry: false})) {
     throw new ReplayError(`${filePath}: no such file`);
   }
-  const args = ['-v', 'error', '-show_format', '-of', 'json', filePath];
+  const args = [
+    ...['-v', 'error', '-pattern_type', 'none'],
+    ...['-show_format', '-of', 'json', filePath],
+  ];
   const {format} = JSON.parse(runProgram('ffprobe', args, {filePath}));
   if (format.format_name === TEXT_FORMAT) {
     throw createUnreadableError(filePath);
@@ -78,7 +81,7 @@ export const openMedia = (filePath, filter = 'null') => {
 const getDecodeArgs = (media, rateFilter) => [
   ...getInputArgs(media),
   '-vf',
-  `${rateFilter},${media.filter},scale=${media.width}:${media.height}:flags=area`,
+  `${media.filter},${rateFilter},scale=${media.width}:${media.height}:flags=area`,
   ...['-f', 'rawvideo', '-pix_fmt', 'rgb24', '-'],
 ];
 
