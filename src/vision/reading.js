@@ -12,7 +12,7 @@ const MIN_SEATED_THIGH_TILT_DEG = 45;
 const MIN_SIDEWAYS_TORSO_TILT_DEG = 65;
 const MIN_INVERTED_TORSO_TILT_DEG = 120;
 
-const toLandmark = ({x, y, visibility}, {width, height}) => {
+const convertToLandmark = ({x, y, visibility}, {width, height}) => {
   'worklet';
   const longerSidePx = Math.max(width, height);
   const isInFrame = x >= 0 && x < width && y >= 0 && y < height;
@@ -48,7 +48,7 @@ const findInvalidReason = (pose, frame) => {
   if (
     thighTiltDeg < MAX_STANDING_THIGH_TILT_DEG &&
     knee.peak >= MIN_STANDING_KNEE_PEAK &&
-    toLandmark(knee, frame).confidence >= MIN_STANDING_KNEE_CONFIDENCE
+    convertToLandmark(knee, frame).confidence >= MIN_STANDING_KNEE_CONFIDENCE
   ) {
     return 'standing';
   }
@@ -76,9 +76,9 @@ export const createReading = (pose, frame) => {
   return {
     timestamp: frame.timestampMs,
     landmarks: {
-      ear: toLandmark(pose.ear, frame),
-      shoulder: toLandmark(pose.shoulder, frame),
-      hip: toLandmark(correctHipSlide(pose), frame),
+      ear: convertToLandmark(pose.ear, frame),
+      shoulder: convertToLandmark(pose.shoulder, frame),
+      hip: convertToLandmark(correctHipSlide(pose), frame),
     },
     side: pose.side,
     invalidReason: findInvalidReason(pose, frame),

@@ -10,7 +10,7 @@ import {
   addFlicker,
   loadUprightSitter,
   mapRegion,
-  tiltAbove,
+  getPointAbove,
 } from './support/stillFrames';
 
 const calibrationRange = {fromMs: 1000, toMs: 2000};
@@ -26,7 +26,7 @@ describeWithFootage('frame skipping', () => {
   test('a slouch that creeps in over 60 s prompts within 3 s of a run without skipping', async () => {
     const replayCreep = async (canSkip) => {
       const frames = generateFrames(60000, (atMs) =>
-        tiltAbove(sitter, HIP_Y, (20 * atMs) / 60000),
+        getPointAbove(sitter, HIP_Y, (20 * atMs) / 60000),
       );
       return (await replayFrames(frames, models, {calibrationRange, canSkip}))
         .prompts[0];
@@ -64,7 +64,7 @@ describeWithFootage('frame skipping', () => {
     ({disturbFrame, noiseAmplitude}) => {
       let report;
       beforeAll(async () => {
-        const craned = tiltAbove(sitter, SHOULDER_Y, 30);
+        const craned = getPointAbove(sitter, SHOULDER_Y, 30);
         const frames = generateFrames(
           27000,
           (atMs) => disturbFrame(atMs < 20000 ? sitter : craned, atMs),

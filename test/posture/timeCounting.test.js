@@ -6,7 +6,7 @@ import {listBuckets} from '../../src/posture/timeline';
 const HOUR_SEC = 3600;
 
 /** Returns a simulator with 10 s of upright readings, the last one at 9.75 s. */
-const startUpright = (options) => {
+const startUprightSession = (options) => {
   const simulator = createSessionSimulator(options);
   simulator.feedPose(POSE.upright, 10);
   return simulator;
@@ -20,7 +20,7 @@ describe('tracked time', () => {
   });
 
   test('a 600 s stall is not tracked', () => {
-    const simulator = startUpright();
+    const simulator = startUprightSession();
     simulator.advanceClock(600);
     simulator.feedPose(POSE.upright, 1);
     expect(simulator.getTotals().trackedSec).toBe(9.75);
@@ -42,13 +42,13 @@ describe('tracked time', () => {
   );
 
   test('the other side is neither tracked nor away', () => {
-    const simulator = startUpright();
+    const simulator = startUprightSession();
     simulator.feedPose(POSE.otherSide, 60);
     expect(simulator.getTotals()).toMatchObject({trackedSec: 9.75, awaySec: 0});
   });
 
   test('minuteIndex includes pauses, and untracked minutes have no bucket', () => {
-    const simulator = startUpright();
+    const simulator = startUprightSession();
     simulator.sendInput({type: 'pause', state: 'paused_user'});
     simulator.advanceClock(225);
     simulator.sendInput({type: 'resume'});
@@ -61,7 +61,7 @@ describe('tracked time', () => {
   });
 
   test('a negative gap adds no time', () => {
-    const simulator = startUpright();
+    const simulator = startUprightSession();
     simulator.sendInput({type: 'pause', state: 'paused_system'});
     simulator.sendInput({type: 'gap', gapMs: -3600000});
     expect(simulator.getMonitor()).toMatchObject({
@@ -73,7 +73,7 @@ describe('tracked time', () => {
 
 describe('away', () => {
   test('its first 3 s belong to no counter', () => {
-    const simulator = startUpright();
+    const simulator = startUprightSession();
     simulator.feedPose(POSE.nobody, 10);
     expect(simulator.getTotals()).toMatchObject({
       state: 'paused_away',
@@ -106,14 +106,14 @@ describe('away', () => {
     ],
     ['someone standing in view', POSE.standing, 30, 'away'],
   ])('followed by %s', (_, pose, durationSec, expectedStatus) => {
-    const simulator = startUpright();
+    const simulator = startUprightSession();
     simulator.feedPose(POSE.nobody, 10);
     simulator.feedPose(pose, durationSec);
     expect(getLiveStatus(simulator.getMonitor())).toBe(expectedStatus);
   });
 
   test('with auto-pause off, the state stays and nothing is counted', () => {
-    const simulator = startUpright({settings: {autoPause: false}});
+    const simulator = startUprightSession({settings: {autoPause: false}});
     simulator.feedPose(POSE.nobody, 60);
     expect(simulator.getTotals()).toMatchObject({
       state: 'monitoring',
@@ -123,13 +123,13 @@ describe('away', () => {
   });
 
   test('15 s with no reading at all is a camera fault', () => {
-    const simulator = startUpright();
+    const simulator = startUprightSession();
     simulator.advanceClock(15);
     expect(simulator.getTotals().state).toBe('paused_system');
   });
 
   test('a pause closes the away interval', () => {
-    const simulator = startUpright();
+    const simulator = startUprightSession();
     simulator.feedPose(POSE.nobody, 10);
     simulator.sendInput({type: 'pause', state: 'paused_user'});
     expect(simulator.getMonitor().events).toEqual([
@@ -148,14 +148,14 @@ describe('the longest good streak', () => {
     ['ends on bad posture', POSE.crane, 10, 18.5],
     ['ends on away', POSE.nobody, 10, 17.75],
   ])('%s', (_, pose, durationSec, expectedSec) => {
-    const simulator = startUpright();
+    const simulator = startUprightSession();
     simulator.feedPose(pose, durationSec);
     simulator.feedPose(POSE.upright, 20);
     expect(simulator.getTotals().longestGoodStreakSec).toBe(expectedSec);
   });
 
   test('ends on a pause', () => {
-    const simulator = startUpright();
+    const simulator = startUprightSession();
     simulator.sendInput({type: 'pause', state: 'paused_user'});
     simulator.sendInput({type: 'resume'});
     simulator.feedPose(POSE.upright, 5);
@@ -165,7 +165,7 @@ describe('the longest good streak', () => {
 
 describe('the session timeout', () => {
   test('a pause of exactly 4 h keeps the session open', () => {
-    const simulator = startUpright();
+    const simulator = startUprightSession();
     simulator.sendInput({type: 'pause', state: 'paused_user'});
     simulator.advanceClock(4 * HOUR_SEC);
     expect(simulator.getTotals().state).toBe('paused_user');
@@ -174,7 +174,7 @@ describe('the session timeout', () => {
   test.each([true, false])(
     'over 4 h of nobody ends the session with autoPause %p',
     (autoPause) => {
-      const simulator = startUpright({rateHz: 1, settings: {autoPause}});
+      const simulator = startUprightSession({rateHz: 1, settings: {autoPause}});
       simulator.feedPose(POSE.nobody, 4 * HOUR_SEC + 10);
       expect(simulator.getMonitor()).toMatchObject({
         state: 'ended',
@@ -185,7 +185,7 @@ describe('the session timeout', () => {
   );
 
   test('away followed by a pause is one absence, dated to its start', () => {
-    const simulator = startUpright();
+    const simulator = startUprightSession();
     simulator.feedPose(POSE.nobody, 600);
     simulator.sendInput({type: 'pause', state: 'paused_system'});
     simulator.advanceClock(4 * HOUR_SEC - 500);
@@ -200,7 +200,7 @@ describe('the session timeout', () => {
 });
 
 describe.each([3, 10])('with one valid reading in %d for an hour', (period) => {
-  const simulator = startUpright();
+  const simulator = startUprightSession();
 
   beforeAll(() =>
     simulator.feedPose(

@@ -38,7 +38,7 @@ export const shiftRows = (frame, getShiftPx) => {
 };
 
 /** Shears the rows above `pivotY` forward, which tilts them by `angleDeg`. */
-export const tiltAbove = (frame, pivotY, angleDeg) =>
+export const getPointAbove = (frame, pivotY, angleDeg) =>
   shiftRows(
     frame,
     (y) => Math.max(0, pivotY - y) * Math.tan((angleDeg * Math.PI) / 180),

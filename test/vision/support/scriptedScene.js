@@ -22,7 +22,8 @@ const DEFAULT_PERSON = {
   kneePeak: 0.8,
 };
 
-const toLogit = (probability) => Math.log(probability / (1 - probability));
+const convertToLogit = (probability) =>
+  Math.log(probability / (1 - probability));
 
 const locateJoints = (person) => {
   const forwardSign = person.side === 'right' ? 1 : -1;
@@ -70,7 +71,7 @@ const encodeDetections = (people) => {
   people.forEach((person, index) => {
     const {ear, hip, top} = locateJoints(person);
     const faceSize = (0.5 * person.torsoPx * 224) / crop.axisX;
-    logits[index] = toLogit(person.detectionScore);
+    logits[index] = convertToLogit(person.detectionScore);
     values.set(
       [
         ...encodePoint(ear),
@@ -98,7 +99,7 @@ const writeHeatMap = (heatMaps, landmarkIndex, {u, v}, peak) => {
   };
   for (const [row, rowWeight] of listWeights(v * 64)) {
     for (const [column, columnWeight] of listWeights(u * 64)) {
-      heatMaps[(row * 64 + column) * 39 + landmarkIndex] = toLogit(
+      heatMaps[(row * 64 + column) * 39 + landmarkIndex] = convertToLogit(
         peak * rowWeight * columnWeight,
       );
     }
@@ -115,7 +116,7 @@ const encodeLandmarks = (people, crop) => {
   const writeLandmark = (index, point, depth, peak) => {
     const position = mapToCrop(crop, point);
     values.set(
-      [position.u * 256, position.v * 256, depth, toLogit(0.99)],
+      [position.u * 256, position.v * 256, depth, convertToLogit(0.99)],
       index * 5,
     );
     writeHeatMap(heatMaps, index, position, peak);
