@@ -7,6 +7,7 @@ import {describeReading, replayFrames} from './replayFrames';
 import {trackFrames} from './trackFrames';
 
 const printJson = (value) => console.log(JSON.stringify(value));
+const printError = (message) => console.error(`replay: ${message}`);
 
 const replayFiles = async ({files, hasVideoOptions, ...videoOptions}) => {
   // npm runs a script in the project root, and sets INIT_CWD to the caller's directory.
@@ -23,7 +24,15 @@ const replayFiles = async ({files, hasVideoOptions, ...videoOptions}) => {
 
   const models = await loadNodeModels();
   if (video) {
-    printJson(await replayFrames(readVideoFrames(video), models, videoOptions));
+    const report = await replayFrames(
+      readVideoFrames(video),
+      models,
+      videoOptions,
+    );
+    printJson(report);
+    if (report.calibrationError) {
+      printError(report.calibrationError);
+    }
     return;
   }
   for (const [index, photo] of mediaList.entries()) {
@@ -40,7 +49,7 @@ export const runReplay = async (args) => {
     if (!(error instanceof ReplayError)) {
       throw error;
     }
-    console.error(`replay: ${error.message}`);
+    printError(error.message);
     process.exitCode = 1;
   }
 };

@@ -12,7 +12,6 @@ import {
 } from '../../src/posture/reading';
 import {getSessionTotals} from '../../src/posture/session';
 import {DEFAULT_SETTINGS} from '../../src/posture/settings';
-import {ReplayError} from './ReplayError';
 import {trackFrames} from './trackFrames';
 
 const roundAngle = (angleDeg) => Math.round(angleDeg * 100) / 100;
@@ -54,20 +53,19 @@ export const monitorReadings = (readings, startMs, config) => {
   return {monitor: updateMonitor(monitor, endInput, config).monitor, prompts};
 };
 
-const createCalibrationError = (readings, {fromMs, toMs}) => {
+const describeCalibrationFailure = (readings, {fromMs, toMs}) => {
   const reasons = readings.map(getInvalidReason).filter(Boolean);
   const cause =
     readings.length === 0
       ? 'the video has no frame in that range'
       : `${reasons.length} of ${readings.length} frames are invalid (${[...new Set(reasons)].join(', ')})`;
-  return new ReplayError(
-    `calibration on ${fromMs / SECOND_MS}-${toMs / SECOND_MS} s failed: ${cause}`,
-  );
+  return `calibration on ${fromMs / SECOND_MS}-${toMs / SECOND_MS} s failed: ${cause}`;
 };
 
 /**
  * Calibrates on `calibrationRange` ({fromMs, toMs}), monitors the frames after
- * it, and resolves to the report that `npm run replay` prints for a video.
+ * it, and resolves to the report that `npm run replay` prints for a video. If
+ * calibration fails, the report has no session and a `calibrationError`.
  */
 export const replayFrames = async (
   frames,
@@ -88,21 +86,26 @@ export const replayFrames = async (
     ({timestamp}) => timestamp >= fromMs && timestamp < toMs,
   );
   const calibration = computeCalibration(calibrationReadings);
-  if (!calibration) {
-    throw createCalibrationError(calibrationReadings, calibrationRange);
-  }
-  const {monitor, prompts} = monitorReadings(readings, toMs, {
-    settings: {...DEFAULT_SETTINGS, graceSeconds},
+  const report = {
     calibration,
-  });
-  return {
-    calibration,
-    session: getSessionTotals(monitor),
-    prompts,
+    session: null,
+    prompts: [],
     readings: readings.map((reading) => ({
       t: reading.timestamp / SECOND_MS,
       ...describeReading(reading),
     })),
     modelRuns,
   };
+  if (!calibration) {
+    const calibrationError = describeCalibrationFailure(
+      calibrationReadings,
+      calibrationRange,
+    );
+    return {...report, calibrationError};
+  }
+  const {monitor, prompts} = monitorReadings(readings, toMs, {
+    settings: {...DEFAULT_SETTINGS, graceSeconds},
+    calibration,
+  });
+  return {...report, session: getSessionTotals(monitor), prompts};
 };

@@ -163,9 +163,20 @@ describeWithFootage('npm run replay', () => {
     );
   });
 
-  test('says why a calibration failed', () => {
-    expectOneLineError(
-      runReplay(directory, [getFootagePath('videos/passer-by.mp4')]),
+  test('keeps the readings and says why when calibration fails', () => {
+    const {stdout, stderr} = runReplay(directory, [
+      getFootagePath('videos/passer-by.mp4'),
+    ]);
+    const report = JSON.parse(stdout);
+    expect(report).toMatchObject({
+      calibration: null,
+      session: null,
+      prompts: [],
+    });
+    expect(report.readings.map(({valid}) => valid)).toEqual(
+      Array(16).fill(false),
+    );
+    expect(stderr).toContain(
       'calibration on 0-5 s failed: 16 of 16 frames are invalid (standing',
     );
   });
