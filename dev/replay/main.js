@@ -2,12 +2,11 @@ import path from 'node:path';
 import {loadNodeModels} from '../inference/nodeModels';
 import {openMedia, readFirstFrame, readVideoFrames} from './media';
 import {USAGE, parseOptions} from './options';
-import {ReplayError} from './ReplayError';
+import {CalibrationError, ReplayError} from './ReplayError';
 import {describeReading, replayFrames} from './replayFrames';
 import {trackFrames} from './trackFrames';
 
 const printJson = (value) => console.log(JSON.stringify(value));
-const printError = (message) => console.error(`replay: ${message}`);
 
 const replayFiles = async ({files, hasVideoOptions, ...videoOptions}) => {
   // npm runs a script in the project root, and sets INIT_CWD to the caller's directory.
@@ -24,15 +23,7 @@ const replayFiles = async ({files, hasVideoOptions, ...videoOptions}) => {
 
   const models = await loadNodeModels();
   if (video) {
-    const report = await replayFrames(
-      readVideoFrames(video),
-      models,
-      videoOptions,
-    );
-    printJson(report);
-    if (report.calibrationError) {
-      printError(report.calibrationError);
-    }
+    printJson(await replayFrames(readVideoFrames(video), models, videoOptions));
     return;
   }
   for (const [index, photo] of mediaList.entries()) {
@@ -49,7 +40,11 @@ export const runReplay = async (args) => {
     if (!(error instanceof ReplayError)) {
       throw error;
     }
-    printError(error.message);
-    process.exitCode = 1;
+    console.error(`replay: ${error.message}`);
+    if (error instanceof CalibrationError) {
+      printJson(error.report);
+    } else {
+      process.exitCode = 1;
+    }
   }
 };

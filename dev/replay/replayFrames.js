@@ -12,6 +12,7 @@ import {
 } from '../../src/posture/reading';
 import {getSessionTotals} from '../../src/posture/session';
 import {DEFAULT_SETTINGS} from '../../src/posture/settings';
+import {CalibrationError} from './ReplayError';
 import {trackFrames} from './trackFrames';
 
 const roundAngle = (angleDeg) => Math.round(angleDeg * 100) / 100;
@@ -65,7 +66,7 @@ const describeCalibrationFailure = (readings, {fromMs, toMs}) => {
 /**
  * Calibrates on `calibrationRange` ({fromMs, toMs}), monitors the frames after
  * it, and resolves to the report that `npm run replay` prints for a video. If
- * calibration fails, the report has no session and a `calibrationError`.
+ * calibration fails, it rejects with a CalibrationError.
  */
 export const replayFrames = async (
   frames,
@@ -97,11 +98,11 @@ export const replayFrames = async (
     modelRuns,
   };
   if (!calibration) {
-    const calibrationError = describeCalibrationFailure(
+    const message = describeCalibrationFailure(
       calibrationReadings,
       calibrationRange,
     );
-    return {...report, calibrationError};
+    throw new CalibrationError(message, report);
   }
   const {monitor, prompts} = monitorReadings(readings, toMs, {
     settings: {...DEFAULT_SETTINGS, graceSeconds},
