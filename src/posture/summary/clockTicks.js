@@ -30,8 +30,12 @@ const computeRoundTicks = (startMs, endMs, stepMs) => {
  * local times, unless the range is too short to contain three.
  */
 export const computeClockTicks = (startMs, endMs) => {
-  const halfMs = (endMs - startMs) / 2;
-  return halfMs <= STEPS_MS[0]
-    ? {stepMs: halfMs, timesMs: [startMs, startMs + halfMs, endMs]}
-    : computeRoundTicks(startMs, endMs, STEPS_MS[0]);
+  const spanMs = endMs - startMs;
+  if (spanMs > 2 * MINUTE_MS) {
+    return computeRoundTicks(startMs, endMs, STEPS_MS[0]);
+  }
+  // Labels with seconds are wide, so they stay clear of the plot's edges.
+  const stepMs = spanMs > MINUTE_MS ? spanMs / 2 : spanMs / 4;
+  const middleMs = startMs + spanMs / 2;
+  return {stepMs, timesMs: [middleMs - stepMs, middleMs, middleMs + stepMs]};
 };
