@@ -35,7 +35,7 @@ export const computeClockTicks = (startMs, endMs) => {
     return computeRoundTicks(startMs, endMs, STEPS_MS[0]);
   }
   // Labels with seconds are wide, so they stay clear of the plot's edges.
-  const stepMs = spanMs > MINUTE_MS ? spanMs / 2 : spanMs / 4;
+  const stepMs = spanMs > MINUTE_MS ? spanMs / 2 : spanMs / 3;
   const middleMs = startMs + spanMs / 2;
   return {stepMs, timesMs: [middleMs - stepMs, middleMs, middleMs + stepMs]};
 };
