@@ -1,15 +1,15 @@
 import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import sharedStyles from '../../../assets/styles';
-import {MAX_GRAPHIC_FONT_SCALE, colors} from '../../../assets/styles/variables';
+import {colors} from '../../../assets/styles/variables';
 import ActionButton from '../../../components/Common/ActionButton';
-import AnnouncedText from '../../../components/Common/AnnouncedText';
 import {SNOOZE_MINUTES} from '../../../posture/standUp';
 import {selectIsStandUpCardVisible} from '../../../store/session/liveSelectors';
 import {completeStandUp, snoozeStandUp} from '../../../store/session/thunks';
 import commonWording from '../../../variables/wording/common';
 import liveWording from '../../../variables/wording/live';
 import promptWording from '../../../variables/wording/prompt';
+import PromptPhrase from './PromptPhrase';
 
 const StandUpCard = () => {
   const dispatch = useDispatch();
@@ -20,17 +20,7 @@ const StandUpCard = () => {
   }
   return (
     <View style={[sharedStyles.panel, styles.card]}>
-      <AnnouncedText
-        role="alert"
-        maxFontSizeMultiplier={MAX_GRAPHIC_FONT_SCALE}
-        style={[
-          sharedStyles.displaySmall,
-          sharedStyles.onBrand,
-          sharedStyles.centeredText,
-        ]}
-      >
-        {promptWording.standUp}
-      </AnnouncedText>
+      <PromptPhrase phrase={promptWording.standUp} />
       <View style={sharedStyles.buttonRow}>
         <ActionButton
           title={liveWording.getSnooze(SNOOZE_MINUTES)}

@@ -1,11 +1,7 @@
 import {StyleSheet, Text, View} from 'react-native';
 import {shallowEqual, useSelector} from 'react-redux';
 import sharedStyles from '../../../assets/styles';
-import {
-  MAX_GRAPHIC_FONT_SCALE,
-  spacing,
-} from '../../../assets/styles/variables';
-import AnnouncedText from '../../../components/Common/AnnouncedText';
+import {spacing} from '../../../assets/styles/variables';
 import {
   selectInvalidReason,
   selectPromptedAreas,
@@ -13,6 +9,7 @@ import {
 import commonWording from '../../../variables/wording/common';
 import promptWording from '../../../variables/wording/prompt';
 import PromptBackdrop from './PromptBackdrop';
+import PromptPhrase from './PromptPhrase';
 import SessionTimer from './SessionTimer';
 import StatusChip from './StatusChip';
 
@@ -27,17 +24,7 @@ const StatusPanel = () => {
       {hasPrompt && <PromptBackdrop />}
       <StatusChip />
       {hasPrompt && (
-        <AnnouncedText
-          role="alert"
-          maxFontSizeMultiplier={MAX_GRAPHIC_FONT_SCALE}
-          style={[
-            sharedStyles.displaySmall,
-            sharedStyles.onBrand,
-            sharedStyles.centeredText,
-          ]}
-        >
-          {promptWording.getPosturePhrase(promptedAreas)}
-        </AnnouncedText>
+        <PromptPhrase phrase={promptWording.getPosturePhrase(promptedAreas)} />
       )}
       <SessionTimer isBelowPrompt={hasPrompt} />
       {invalidReason && !hasPrompt && (
