@@ -1,4 +1,5 @@
 import moment from 'moment';
+import {sumBy} from '../../src/posture/statistics';
 import {runSessionScript} from '../simulation/sessionScript';
 
 const MINUTE_SEC = 60;
@@ -42,7 +43,7 @@ const runOnPastDay = (nowMs, {daysAgo, hour, minute}, steps) =>
   });
 
 const runUntilNow = (nowMs, steps) => {
-  const totalSec = steps.reduce((sum, [, durationSec]) => sum + durationSec, 0);
+  const totalSec = sumBy(steps, ([, durationSec]) => durationSec);
   return runSessionScript(steps, {
     startedAt: nowMs - totalSec * 1000,
     rateHz: 4,

@@ -1,3 +1,5 @@
+import {sumBy} from '../../src/posture/statistics';
+
 const MEGABYTE = 1024 * 1024;
 // Android cannot read a row larger than its CursorWindow.
 const MAX_READABLE_ROW_BYTES = 2 * MEGABYTE;
@@ -5,10 +7,7 @@ const MAX_READABLE_ROW_BYTES = 2 * MEGABYTE;
 /** A storage device in memory, with Android's limits and injectable faults. */
 export const createMemoryStorage = (initialRows = []) => {
   const rows = new Map(initialRows);
-  let usedBytes = [...rows.values()].reduce(
-    (sum, text) => sum + text.length,
-    0,
-  );
+  let usedBytes = sumBy([...rows.values()], (text) => text.length);
 
   const getRowBytes = (key) => rows.get(key)?.length ?? 0;
 
